@@ -1,0 +1,1 @@
+export { needsApproval } from './requireApproval.js';

@@ -1,0 +1,50 @@
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+// A "date" is a YYYY-MM-DD string. A "time" is a UTC ISO 8601 string with milliseconds. Both sort as text.
+
+const formattersByZone = new Map();
+
+function getZoneFormatter(timeZone) {
+  if (!formattersByZone.has(timeZone)) {
+    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    formattersByZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  return formattersByZone.get(timeZone);
+}
+
+/** Returns the Gregorian date on which `time` (ISO string, Date or epoch milliseconds) falls in `timeZone`. */
+export function getDateInZone(time, timeZone) {
+  const [month, day, year] = getZoneFormatter(timeZone).format(new Date(time)).split('/');
+  return `${year.padStart(4, '0')}-${month}-${day}`;
+}
+
+export function isValidTimeZone(timeZone) {
+  // Offsets such as "+03:00" are excluded: PostgreSQL reads their sign the opposite way.
+  if (!/^[a-z]/i.test(timeZone)) return false;
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Converts a date string to a Date at local midnight, as date pickers and date-fns expect. */
+export function toLocalDate(date) {
+  return parseISO(date);
+}
+
+export function toDateString(localDate) {
+  return formatISO(localDate, { representation: 'date' });
+}
+
+export function addDaysToDate(date, dayCount) {
+  return dayCount === 0 ? date : toDateString(addDays(toLocalDate(date), dayCount));
+}
+
+export function countDaysBetween(fromDate, toDate) {
+  return differenceInCalendarDays(toLocalDate(toDate), toLocalDate(fromDate));
+}

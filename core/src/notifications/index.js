@@ -1,0 +1,5 @@
+import { readNotificationsOperation } from './readNotifications.js';
+
+export { notifyManagers, notifyUser } from './notify.js';
+
+export const notificationOperations = [readNotificationsOperation];

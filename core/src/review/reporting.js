@@ -1,0 +1,80 @@
+import { FLAG_LABELS } from '../common/labels.js';
+import { LIMITS } from '../common/limits.js';
+import { defineIndex } from '../engine/indexes.js';
+import { openReviewItem } from './reviewItems.js';
+
+export const FAILURES_BY_DOCUMENT = defineIndex({
+  collection: 'reviewItems',
+  fields: ['documentId'],
+  where: { kind: 'failed' },
+});
+
+function findOwnFailures(records, documentId, actorId) {
+  return records.find(FAILURES_BY_DOCUMENT, documentId).filter((item) => item.userId === actorId);
+}
+
+export function reportFlags(context, { document, outcome }) {
+  const record = context.records.get(document.collection, document.id);
+  const causes = outcome.flags.map((flag) => FLAG_LABELS[flag]).join(', ');
+  openReviewItem(context, `${causes} · ${record.number}`, {
+    kind: 'flagged',
+    documentCollection: document.collection,
+    documentId: document.id,
+    customerId: record.customerId ?? null,
+    number: record.number,
+    amount: record.total ?? record.amount ?? null,
+    flags: outcome.flags,
+    message: outcome.flagMessages.join(' '),
+  });
+}
+
+function describeFailure(context, definition, error) {
+  const { payload } = context.operation;
+  const { customerId, amount } = payload ? definition.describe(payload, context.records, context.company) : {};
+  return { customerId: customerId ?? null, amount: amount < LIMITS.amount ? amount : null, message: error.message };
+}
+
+// A corrected operation replaces the stored one of its type and keeps its position, so a confirm stays before its invoice.
+function upsertByType(operations, operation) {
+  if (!operations.some(({ type }) => type === operation.type)) return [...operations, operation];
+  return operations.map((stored) => (stored.type === operation.type ? operation : stored));
+}
+
+/** Keeps a failed sale, payment or return for the Managers: one open item per user and document. */
+export function reportFailure(context, { definition, document, error }) {
+  const { id, type, payload = null, seenAt = null } = context.operation;
+  const failures = findOwnFailures(context.records, document.id, context.actor.id);
+  if (failures.some((item) => item.state !== 'open' && item.operationIds.includes(id))) return;
+
+  const operation = { id, type, payload, seenAt, createdAt: context.occurredAt };
+  const description = describeFailure(context, definition, error);
+  const openItem = failures.find((item) => item.state === 'open');
+  if (openItem) {
+    const isFollowUp = error.code === 'dependency_failed' && openItem.operations[0].type !== type;
+    context.save('reviewItems', {
+      ...openItem,
+      ...(isFollowUp ? {} : description),
+      operations: upsertByType(openItem.operations, operation),
+      operationIds: [...new Set([...openItem.operationIds, id])],
+    });
+    return;
+  }
+  openReviewItem(context, `${definition.label} could not be posted`, {
+    kind: 'failed',
+    documentCollection: document.collection,
+    documentId: document.id,
+    number: context.records.get(document.collection, document.id)?.number ?? payload?.tmpNumber ?? null,
+    operations: [operation],
+    operationIds: [id],
+    ...description,
+  });
+}
+
+/** Removes the failure that the applied `operation` supersedes, and closes the item when none is left. */
+export function clearFailure(operation, document, { records, actorId, timestamp }) {
+  const item = findOwnFailures(records, document.id, actorId).find(({ state }) => state === 'open');
+  if (!item) return;
+  const operations = item.operations.filter(({ type }) => type !== operation.type);
+  const resolution = operations.length === 0 && { state: 'corrected', resolvedBy: actorId, resolvedAt: timestamp };
+  records.put('reviewItems', { ...item, operations, ...resolution, updatedAt: timestamp });
+}

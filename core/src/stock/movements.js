@@ -1,0 +1,112 @@
+import { addDaysToDate } from '../common/dates.js';
+import { addDecimals, negateDecimal, subtractDecimals } from '../common/decimal.js';
+import { compareStrings } from '../common/text.js';
+import { defineIndex } from '../engine/indexes.js';
+import { getStockLevel } from './levels.js';
+
+const MOVEMENTS_SINCE_DATE = defineIndex({
+  collection: 'stockMovements',
+  fields: ['warehouseId'],
+  minimumField: 'date',
+});
+
+/** Returns a warehouse's movements that occurred after `time`, oldest first. Devices hold none. */
+export function findMovementsAfter(records, warehouseId, time) {
+  // Movement dates are in the company's zone, which is at most a day behind UTC.
+  const earliestDate = addDaysToDate(time.slice(0, 10), -1);
+  return records
+    .find(MOVEMENTS_SINCE_DATE, warehouseId, earliestDate)
+    .filter((movement) => movement.occurredAt > time)
+    .sort(
+      (left, right) => compareStrings(left.occurredAt, right.occurredAt) || compareStrings(left.number, right.number),
+    );
+}
+
+export function negateLines(lines) {
+  return lines.map(({ productId, qty, unsellable }) => ({ productId, qty: negateDecimal(qty), unsellable }));
+}
+
+function mergeLines(lines) {
+  const linesByKey = new Map();
+  for (const { productId, qty, unsellable } of lines) {
+    const key = unsellable ? `${productId}:unsellable` : productId;
+    const merged = linesByKey.get(key);
+    if (merged) merged.qty = addDecimals(merged.qty, qty);
+    else linesByKey.set(key, unsellable ? { productId, qty, unsellable } : { productId, qty });
+  }
+  return [...linesByKey.values()];
+}
+
+/** A count already reflects a movement made before it, so that movement changes the count's difference instead. */
+function absorbIntoCount(context, { warehouseId, occurredAt }, { productId, qty }) {
+  const isProductLine = (line) => line.productId === productId;
+  const updateLine = (record, getChanges) => ({
+    ...record,
+    lines: record.lines.map((line) => (isProductLine(line) ? { ...line, ...getChanges(line) } : line)),
+  });
+  const countMovement = findMovementsAfter(context.records, warehouseId, occurredAt).find(
+    ({ kind, lines }) => kind === 'count' && lines.some(isProductLine),
+  );
+  const count = context.getRequired('stockDocuments', countMovement.documentId);
+  context.save(
+    'stockMovements',
+    updateLine(countMovement, (line) => ({ qty: subtractDecimals(line.qty, qty) })),
+  );
+  context.save(
+    'stockDocuments',
+    updateLine(count, (line) => ({ expectedQty: addDecimals(line.expectedQty, qty) })),
+  );
+}
+
+function reportShortage(context, level, neededQty) {
+  const { formatQuantity } = context.formatters;
+  const product = context.getRequired('products', level.productId);
+  const warehouse = context.getRequired('warehouses', level.warehouseId);
+  const message = `${product.name}: ${formatQuantity(neededQty)} needed, ${formatQuantity(level.qty)} in ${warehouse.name}.`;
+  // By the time the server sees an operation the goods have changed hands.
+  if (context.isServer) context.addFlag('stock', message);
+  else context.refuseUnlessOverridden('insufficient_stock', message, { productId: product.id });
+}
+
+function applyLine(context, movement, line) {
+  const level = getStockLevel(context.records, movement.warehouseId, line.productId);
+  if (!line.unsellable && level.countedAt && movement.occurredAt < level.countedAt) {
+    if (context.isServer) absorbIntoCount(context, movement, line);
+    return;
+  }
+  const isCount = movement.kind === 'count';
+  const field = line.unsellable ? 'unsellableQty' : 'qty';
+  const updated = { ...level };
+  updated[field] = addDecimals(level[field], line.qty);
+  if (isCount) updated.countedAt = movement.occurredAt;
+  if (!isCount && line.qty < 0 && updated[field] < 0 && !context.company.allowNegativeStock) {
+    reportShortage(context, { ...level, qty: level[field] }, negateDecimal(line.qty));
+  }
+  context.save('stockLevels', updated);
+}
+
+/**
+ * The only writer of stock levels, so that a level always equals the sum of its movements.
+ * `lines` are `{ productId, qty, unsellable? }` with a signed `qty`; `document` is the record that caused them.
+ */
+export function moveStock(
+  context,
+  { warehouseId, kind, document, lines, occurredAt = context.occurredAt, date = context.date },
+) {
+  // A count keeps its lines without a difference: a late movement may still change them.
+  const netLines = mergeLines(lines).filter((line) => line.qty !== 0 || kind === 'count');
+  if (netLines.length === 0) return;
+  const movement = {
+    id: context.createId?.(),
+    warehouseId,
+    kind,
+    documentId: document.id,
+    number: document.number,
+    userId: context.actor.id,
+    occurredAt,
+    date,
+    lines: netLines,
+  };
+  for (const line of netLines) applyLine(context, movement, line);
+  context.save('stockMovements', movement);
+}
