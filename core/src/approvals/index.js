@@ -1,1 +1,2 @@
+export * from './otpRequests.js';
 export { needsApproval } from './requireApproval.js';

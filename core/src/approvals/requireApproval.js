@@ -1,20 +1,13 @@
 import { isManager } from '../company/permissions.js';
+import { coversApproval } from './otpRequests.js';
 
 /** Tells whether `user` needs a Manager's code for the OTP `action`. */
 export function needsApproval(company, user, action) {
   return !isManager(user) && company.otpActions.includes(action);
 }
 
-function isRequestSpendable(request, requesterId, { action, targetId, customerId, amount }) {
-  return (
-    request?.state === 'used' &&
-    !request.spentByOperationId &&
-    request.requesterId === requesterId &&
-    request.action === action &&
-    request.targetId === targetId &&
-    (request.customerId === null || request.customerId === customerId) &&
-    (request.amount === null || amount <= request.amount)
-  );
+function isRequestSpendable(request, requesterId, approval) {
+  return request?.state === 'used' && !request.spentByOperationId && coversApproval(request, requesterId, approval);
 }
 
 /**
