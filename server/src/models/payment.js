@@ -1,0 +1,26 @@
+import { DataTypes } from 'sequelize';
+
+export const model = {
+  name: 'Payment',
+  collection: 'payments',
+  attributes: {
+    number: DataTypes.TEXT,
+    tmpNumber: DataTypes.TEXT,
+    customerId: DataTypes.UUID,
+    journalId: DataTypes.UUID,
+    repId: DataTypes.UUID,
+    amount: DataTypes.DECIMAL,
+    reference: DataTypes.TEXT,
+    allocations: DataTypes.JSON,
+    pendingAllocations: DataTypes.JSON,
+    unallocated: DataTypes.DECIMAL,
+    state: DataTypes.TEXT,
+    reversalId: DataTypes.UUID,
+    position: DataTypes.JSON,
+    flags: DataTypes.JSON,
+    date: DataTypes.DATEONLY,
+    createdAt: DataTypes.DATE,
+    operationId: DataTypes.UUID,
+  },
+  sync: { workingSet: ({ isRecent }) => `unallocated > 0 OR ${isRecent('rep_id')}` },
+};

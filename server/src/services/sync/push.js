@@ -1,0 +1,24 @@
+import { createTextSchema, LIMITS, parseInput, parseOperation, timeSchema } from '@roadtill/core';
+import { z } from 'zod';
+import { HttpError } from '../../middlewares/HttpError.js';
+import { assertKnownCommit } from '../records/commits.js';
+import { commitPush } from './pushBatches.js';
+import { mapInTimeSlices } from './timeSlices.js';
+
+const pushSchema = z.object({
+  deviceId: createTextSchema('Device id', { min: 1, max: 100 }),
+  operations: z.custom(Array.isArray, 'Expected a list of operations.'),
+  checkpoint: timeSchema.nullish(),
+});
+
+/** Applies the untrusted `body` of a push as `user`. Returns `{ timestamp, results }`, with results in request order. */
+export async function pushOperations(dependencies, user, body) {
+  const { deviceId, operations: inputs, checkpoint } = parseInput(pushSchema, body);
+  if (inputs.length > LIMITS.pushOperations) {
+    const message = `A push can have at most ${LIMITS.pushOperations.toLocaleString('en-US')} operations.`;
+    throw new HttpError(413, 'limit_exceeded', message);
+  }
+  if (checkpoint) await assertKnownCommit(dependencies.database, user.companyId, checkpoint);
+  const operations = await mapInTimeSlices(inputs, parseOperation);
+  return commitPush(dependencies, user.companyId, { actorId: user.id, deviceId, operations });
+}

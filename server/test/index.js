@@ -1,0 +1,4 @@
+export { ApiClient, buildOperation } from './ApiClient.js';
+export { TestClock } from './TestClock.js';
+export { createEmptyDatabase, createTestDatabase } from './testDatabase.js';
+export { startTestServer, TEST_TOKEN_SECRET } from './testServer.js';
