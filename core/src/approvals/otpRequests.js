@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createAmountSchema, createOptionalTextSchema, idSchema } from '../common/schemas.js';
 import { compareStrings, normalizeDigits } from '../common/text.js';
+import { assertFeature } from '../company/permissions.js';
 import { OTP_ACTIONS } from '../company/settings.js';
 import { defineIndex } from '../engine/indexes.js';
 
@@ -38,6 +39,11 @@ export const otpVerificationSchema = z.object({
   id: idSchema,
   code: z.string(`The code has ${OTP_CODE_LENGTH} digits.`).overwrite(extractOtpDigits).length(OTP_CODE_LENGTH),
 });
+
+/** Refuses a request for an `action` whose feature is off for the actor's role. */
+export function assertOtpActionAllowed(context, action) {
+  assertFeature(context, action === 'largeReturn' ? 'returns' : 'orders');
+}
 
 /** Returns the state of `request` at the ISO `time`. An issued code expires without its record being written. */
 export function getOtpState({ state, expiresAt }, time) {
