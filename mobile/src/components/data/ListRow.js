@@ -1,0 +1,102 @@
+import { View } from 'react-native';
+import { createStyles, useTheme } from '../../theme/index.js';
+import { Icon } from '../base/Icon.js';
+import { Text } from '../base/Text.js';
+import { Touchable } from '../base/Touchable.js';
+
+// Characters of title and value that fit on a phone's line beside a status pill.
+const MAX_INLINE_LENGTH = 20;
+
+/**
+ * One row of a ListCard or DataList.
+ *
+ * @param {ReactNode} [props.status] A pill. It moves under `value` when the line is too short for both.
+ * @param {ReactNode} [props.trailing] A control of its own, outside the area that `onPress` covers.
+ */
+export function ListRow({
+  title,
+  subtitle,
+  subtitleLineCount = 3,
+  icon,
+  leading,
+  status,
+  value,
+  valueTone,
+  valueCaption,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !value && !status && !trailing,
+  label,
+  children,
+  ...pressableProps
+}) {
+  const styles = useStyles();
+  const { isNarrow, isWide } = useTheme();
+  const hasValue = value !== undefined && value !== null;
+  const isStacked = !isWide && (isNarrow || Boolean(leading) || `${title}${value}`.length > MAX_INLINE_LENGTH);
+  const mainStyle = [styles.main, trailing && styles.mainBeforeControl];
+
+  const content = (
+    <>
+      {icon ? <Icon name={icon} tone="accent" /> : leading}
+      <View style={styles.texts}>
+        <Text variant="strong" numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" numberOfLines={subtitleLineCount}>
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {status || hasValue ? (
+        <View style={isStacked ? styles.stackedFigures : styles.inlineFigures}>
+          {status}
+          {hasValue && (
+            <View style={styles.value}>
+              <Text variant="amount" tone={valueTone}>
+                {value}
+              </Text>
+              {valueCaption ? <Text variant="caption">{valueCaption}</Text> : null}
+            </View>
+          )}
+        </View>
+      ) : null}
+      {hasChevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
+    </>
+  );
+
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable aria-label={label} feedback="highlight" onPress={onPress} style={mainStyle} {...pressableProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={mainStyle}>{content}</View>
+      )}
+      {trailing ? <View style={styles.control}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    paddingVertical: 11,
+    outlineOffset: -2,
+  },
+  mainBeforeControl: { paddingRight: 8 },
+  texts: { flex: 1 },
+  inlineFigures: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
+  value: { alignItems: 'flex-end' },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: 16, paddingVertical: 6 },
+}));

@@ -1,0 +1,18 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRecords, useUser } from '../../store/index.js';
+import { IconButton } from '../buttons/IconButton.js';
+
+export function NotificationBell() {
+  const navigation = useNavigation();
+  const user = useUser();
+  // Replaying the queue also creates the notifications that its operations will send to other users.
+  const unreadCount = useRecords('notifications').filter(({ userId, readAt }) => userId === user.id && !readAt).length;
+  return (
+    <IconButton
+      icon="notifications"
+      label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+      count={unreadCount}
+      onPress={() => navigation.navigate('Notifications')}
+    />
+  );
+}

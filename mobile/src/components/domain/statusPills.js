@@ -1,0 +1,39 @@
+import { FLAG_LABELS, INVOICE_STATE_LABELS, isInvoiceOverdue, ORDER_STATE_LABELS } from '@roadtill/core';
+import { useDocumentSyncState, useToday } from '../../store/index.js';
+import { StatusPill } from '../base/StatusPill.js';
+
+const ORDER_TONES = { draft: 'neutral', confirmed: 'info', invoiced: 'success', cancelled: 'danger' };
+const INVOICE_TONES = { open: 'neutral', partial: 'attention', paid: 'success', reversed: 'info' };
+
+const CASE_PILLS = {
+  open: { label: 'Open', tone: 'attention' },
+  in_progress: { label: 'In progress', tone: 'info' },
+  closed: { label: 'Closed', tone: 'neutral' },
+};
+
+export function CaseStatusPill({ status }) {
+  return <StatusPill {...CASE_PILLS[status]} />;
+}
+
+export function OrderStatusPill({ order }) {
+  return <StatusPill label={ORDER_STATE_LABELS[order.state]} tone={ORDER_TONES[order.state]} />;
+}
+
+/** Reads "Overdue" past the due date. Given only `{ state }`, it shows that state. */
+export function InvoiceStatusPill({ invoice }) {
+  const today = useToday();
+  if (isInvoiceOverdue(invoice, today)) return <StatusPill label="Overdue" tone="danger" />;
+  return <StatusPill label={INVOICE_STATE_LABELS[invoice.state]} tone={INVOICE_TONES[invoice.state]} />;
+}
+
+export function FlagPills({ flags }) {
+  return flags?.map((flag) => <StatusPill key={flag} label={FLAG_LABELS[flag]} tone="attention" />);
+}
+
+/** Shows nothing once the record has synced. */
+export function SyncStatePill({ collection, id }) {
+  const syncState = useDocumentSyncState(collection, id);
+  if (syncState === 'failed') return <StatusPill label="Sync failed" tone="danger" icon="alert-circle" />;
+  if (syncState === 'pending') return <StatusPill label="Waiting for sync" tone="attention" icon="cloud-upload" />;
+  return null;
+}

@@ -1,0 +1,14 @@
+export { useAnimatedNumber } from './useAnimatedNumber.js';
+export { useAsyncPress } from './useAsyncPress.js';
+export { AllowedScreensContext, useAllowedScreens, useCanOpen } from './useCanOpen.js';
+export { useDebouncedValue } from './useDebouncedValue.js';
+export { DialogsContext, useDialogs } from './useDialogs.js';
+export { useDisclosure } from './useDisclosure.js';
+export { useLeaveGuard } from './useLeaveGuard.js';
+export { useName, useNameLookup } from './useNames.js';
+export { useNewId } from './useNewId.js';
+export { useRecordEditor } from './useRecordEditor.js';
+export { useScreenLink } from './useScreenLink.js';
+export { useSearch } from './useSearch.js';
+export { useSortedRecords } from './useSortedRecords.js';
+export { ToastContext, useToast } from './useToast.js';

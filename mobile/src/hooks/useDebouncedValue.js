@@ -1,0 +1,11 @@
+import { useEffect, useState } from 'react';
+
+/** Returns `value` once it has not changed for `delayMs`, for searches that query the server. */
+export function useDebouncedValue(value, delayMs = 250) {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useEffect(() => {
+    const timer = setTimeout(() => setDebouncedValue(value), delayMs);
+    return () => clearTimeout(timer);
+  }, [value, delayMs]);
+  return debouncedValue;
+}

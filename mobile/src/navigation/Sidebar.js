@@ -1,0 +1,130 @@
+import { ROLE_LABELS } from '@roadtill/core';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Avatar, CountBadge, Icon, Logo, Text, Touchable } from '../components/index.js';
+import { useCompany, useUser } from '../store/index.js';
+import { createStyles, useTheme } from '../theme/index.js';
+import { TABS_ROUTE } from './linking.js';
+import { describeEntry } from './menu.js';
+import { useMenu, useMenuCounts } from './useMenu.js';
+
+function SidebarLink({ entry, count, isCurrent, onPress }) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const color = isCurrent ? colors.onPrimary : colors.sidebarText;
+  return (
+    <Touchable
+      role="link"
+      aria-label={describeEntry(entry, count)}
+      aria-current={isCurrent ? 'page' : undefined}
+      onPress={onPress}
+      style={[styles.link, isCurrent && styles.currentLink]}
+    >
+      <Icon name={entry.icon} size={20} color={color} />
+      <Text variant={isCurrent ? 'label' : 'small'} numberOfLines={1} style={[styles.fill, { color }]}>
+        {entry.label}
+      </Text>
+      <CountBadge count={count} />
+    </Touchable>
+  );
+}
+
+/** `openNames` lists the open screens from the selected tab upwards; the topmost one in the menu is highlighted. */
+export function Sidebar({ navigation, openNames }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const user = useUser();
+  const company = useCompany();
+  const { groups } = useMenu();
+  const counts = useMenuCounts();
+  const menuNames = groups.flatMap(({ entries }) => entries.map(({ name }) => name));
+  const currentName = openNames.findLast((name) => name === 'Profile' || menuNames.includes(name));
+
+  function openEntry({ name, isAction }) {
+    if (isAction) navigation.navigate(name);
+    else navigation.navigate(TABS_ROUTE, { screen: name }, { pop: true });
+  }
+
+  return (
+    <View
+      role="navigation"
+      style={[styles.sidebar, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }]}
+    >
+      <View style={styles.brand}>
+        <Logo />
+        <Text variant="total" tone="inverse">
+          Roadtill
+        </Text>
+      </View>
+      <ScrollView contentContainerStyle={styles.groups}>
+        {groups.map(({ title, entries }, index) => (
+          <View key={title} style={index > 0 && styles.laterGroup}>
+            {entries.map((entry) => (
+              <SidebarLink
+                key={entry.name}
+                entry={entry}
+                count={counts[entry.name]}
+                isCurrent={entry.name === currentName}
+                onPress={() => openEntry(entry)}
+              />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      <Touchable
+        role="link"
+        aria-label={`Profile: ${user.displayName}`}
+        onPress={() => navigation.navigate('Profile')}
+        style={[styles.profile, currentName === 'Profile' && styles.currentProfile]}
+      >
+        <Avatar name={user.displayName} size={36} />
+        <View style={styles.fill}>
+          <Text variant="label" tone="inverse" numberOfLines={1}>
+            {user.displayName}
+          </Text>
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            style={styles.role}
+          >{`${ROLE_LABELS[user.role]} · ${company.name}`}</Text>
+        </View>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, sizes }) => ({
+  sidebar: { width: sizes.sidebar, backgroundColor: colors.sidebar },
+  fill: { flex: 1 },
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 22,
+    paddingTop: 22,
+    paddingBottom: 16,
+  },
+  groups: { paddingHorizontal: 14, paddingBottom: 8 },
+  laterGroup: { marginTop: 4, paddingTop: 4, borderTopWidth: 1, borderColor: colors.sidebarHighlight },
+  link: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 12,
+    borderRadius: 10,
+    outlineOffset: -2,
+  },
+  currentLink: { backgroundColor: colors.primary },
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 20,
+    paddingVertical: 12,
+    borderTopWidth: 1,
+    borderColor: colors.sidebarHighlight,
+  },
+  currentProfile: { backgroundColor: colors.sidebarHighlight },
+  role: { color: colors.sidebarSecondaryText },
+}));

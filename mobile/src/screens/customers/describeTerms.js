@@ -1,0 +1,3 @@
+export function describeTerms({ termsDays }) {
+  return termsDays > 0 ? `Net ${termsDays}` : 'Due on delivery';
+}

@@ -1,0 +1,12 @@
+const COLOR_NAMES = {
+  default: 'text',
+  secondary: 'secondaryText',
+  accent: 'accent',
+  link: 'link',
+  inverse: 'onPrimary',
+};
+
+/** Resolves the `tone` prop of text and icons. `usage` is "text" or "icon". */
+export function getToneColor(colors, tone, usage) {
+  return colors.tones[tone]?.[usage] ?? colors[COLOR_NAMES[tone]];
+}
