@@ -1,1 +1,3 @@
-export {};
+export * from './cart.js';
+export * from './priceCart.js';
+export * from './purchaseHistory.js';
