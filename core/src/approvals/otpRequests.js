@@ -50,6 +50,11 @@ export function getOtpState({ state, expiresAt }, time) {
   return state === 'issued' && expiresAt <= time ? 'expired' : state;
 }
 
+/** Tells whether `request` still waits for a Manager, or for its code to be entered, at the ISO `time`. */
+export function isOpenOtpRequest(request, time) {
+  return ['pending', 'issued'].includes(getOtpState(request, time));
+}
+
 /** Tells whether `request` was made by `requesterId` for this approval, and for at least its amount. */
 export function coversApproval(request, requesterId, { action, targetId, customerId, amount }) {
   return (
@@ -61,15 +66,12 @@ export function coversApproval(request, requesterId, { action, targetId, custome
   );
 }
 
-const REUSABLE_STATES = ['used', 'issued', 'pending'];
-
-/** Returns the unspent request covering `approval` that is closest to being approved, or undefined. */
-export function findReusableOtpRequest(requests, requesterId, approval, time) {
-  const getRank = (request) => REUSABLE_STATES.indexOf(getOtpState(request, time));
+/** Returns the unspent `requests` that cover `approval`: a verified one first, then the newest first. */
+export function listCoveringOtpRequests(requests, requesterId, approval) {
+  const getRank = ({ state }) => (state === 'used' ? 0 : 1);
   return requests
-    .filter((request) => getRank(request) >= 0 && !request.spentByOperationId)
-    .filter((request) => coversApproval(request, requesterId, approval))
-    .sort((left, right) => getRank(left) - getRank(right) || compareStrings(right.createdAt, left.createdAt))[0];
+    .filter((request) => !request.spentByOperationId && coversApproval(request, requesterId, approval))
+    .sort((left, right) => getRank(left) - getRank(right) || compareStrings(right.createdAt, left.createdAt));
 }
 
 /** Returns what `request` asks for, such as "cancel SO-000415 for Olive Tree Café, $86.10". */

@@ -11,7 +11,8 @@ function applyGuess(context, request, isCorrect) {
     : { ...request, attemptsLeft, state: 'denied', codeHash: null };
 }
 
-function createRefusal({ state, attemptsLeft }) {
+function createRefusal(request) {
+  const { state, attemptsLeft } = request;
   const deniedMessage =
     attemptsLeft === 0 ? 'Too many wrong codes, so the request is denied.' : 'This request was denied.';
   const [code, message] = {
@@ -21,7 +22,7 @@ function createRefusal({ state, attemptsLeft }) {
     denied: ['otp_denied', `${deniedMessage} Make a new request.`],
     expired: ['otp_expired', 'This code has expired. Make a new request.'],
   }[state];
-  return new RuleError(code, message, { state, attemptsLeft });
+  return new RuleError(code, message, { request: omitCodeHash(request) });
 }
 
 /** Checks the requester's code. The right code succeeds again, for a lost reply, until an operation spends it. */
