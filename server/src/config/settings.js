@@ -1,4 +1,5 @@
 import dotenv from 'dotenv';
+import { parse as parseConnectionString } from 'pg-connection-string';
 import { z } from 'zod';
 
 const MIN_SECRET_LENGTH = 32;
@@ -12,10 +13,24 @@ export class ConfigError extends Error {
   name = 'ConfigError';
 }
 
+function isParsableDatabaseUrl(url) {
+  try {
+    parseConnectionString(url);
+    return true;
+  } catch (error) {
+    if (error.code === 'ERR_INVALID_URL' || error instanceof URIError) return false;
+    throw error;
+  }
+}
+
 const databaseSchema = z.object({
   DATABASE_URL: z
     .string(`DATABASE_URL is missing. ${DATABASE_URL_HINT}`)
-    .regex(/^postgres(ql)?:\/\//, `DATABASE_URL is not a PostgreSQL URL. ${DATABASE_URL_HINT}`),
+    .regex(/^postgres(ql)?:\/\//, `DATABASE_URL is not a PostgreSQL URL. ${DATABASE_URL_HINT}`)
+    .refine(
+      isParsableDatabaseUrl,
+      'DATABASE_URL cannot be read. In its password, percent-encode signs such as / # ? and %.',
+    ),
 });
 
 const serverSchema = databaseSchema.extend({
@@ -33,7 +48,10 @@ const serverSchema = databaseSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'SMTP_URL must start with smtp:// or smtps://.' }).optional(),
   MAIL_FROM: z.string().optional(),
   CHROMIUM_PATH: z.string().optional(),
-  GOOGLE_MAPS_WEB_KEY: z.string().optional(),
+  GOOGLE_MAPS_WEB_KEY: z
+    .string()
+    .regex(/^[\w-]+$/, 'GOOGLE_MAPS_WEB_KEY can hold only letters, digits, - and _.')
+    .optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, `LOG_LEVEL must be one of ${LOG_LEVELS.join(', ')}.`).default('info'),
 });
 

@@ -1,3 +1,5 @@
+import { existsSync } from 'node:fs';
+import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import express from 'express';
 import { rejectUnknownPath } from './errors.js';
@@ -10,18 +12,24 @@ const NOT_BUILT_MESSAGE =
 // Expo puts a content hash in the name of every file under these paths.
 const HASHED_PATHS = ['/_expo', '/assets'];
 
+const buildKeyAttributes = (key) => `name="google-maps-key" content="${encodeURIComponent(key)}"`;
+
 // Every path that is not a file gets index.html, so that the app's own addresses can be opened directly.
-function createPortalRouter({ portalDirectory = DEFAULT_DIRECTORY, googleMapsWebKey = null }) {
-  function sendIndexPage(_request, response, next) {
-    response.sendFile('index.html', { root: portalDirectory }, (error) => {
-      if (error?.code === 'ENOENT') response.status(404).type('text').send(NOT_BUILT_MESSAGE);
-      else if (error && error.code !== 'ECONNABORTED') next(error);
-    });
+function createPortalRouter({ portalDirectory = DEFAULT_DIRECTORY, googleMapsWebKey = '' }) {
+  async function sendIndexPage(_request, response) {
+    const indexPath = `${portalDirectory}/index.html`;
+    response.set('Cache-Control', 'no-cache');
+    if (!existsSync(indexPath)) {
+      response.status(404).type('text').send(NOT_BUILT_MESSAGE);
+      return;
+    }
+    // The key is filled in here, so that changing it needs no new build.
+    const html = await readFile(indexPath, 'utf8');
+    response.type('html').send(html.replace(buildKeyAttributes(''), buildKeyAttributes(googleMapsWebKey)));
   }
 
   const router = express.Router();
   router.use(createPortalPolicy({ allowsGoogleMaps: Boolean(googleMapsWebKey) }));
-  router.get('/config.json', (_request, response) => response.json({ googleMapsKey: googleMapsWebKey }));
   for (const path of HASHED_PATHS) {
     router.use(path, express.static(portalDirectory + path, { immutable: true, maxAge: '1y' }), rejectUnknownPath);
   }

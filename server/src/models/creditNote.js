@@ -28,5 +28,8 @@ export const model = {
     createdAt: DataTypes.DATE,
     operationId: DataTypes.UUID,
   },
-  sync: { workingSet: ({ isRecent }) => `unallocated > 0 OR ${isRecent('rep_id')}` },
+  sync: {
+    workingSet: ({ isRecent }) => `unallocated > 0 OR ${isRecent('rep_id')}`,
+    related: { invoices: 'id = $invoiceId', orders: 'customer_id = $customerId AND invoice_id = $invoiceId' },
+  },
 };

@@ -18,6 +18,8 @@ import { importDirectory } from '../importDirectory.js';
  * - `workingSet({ isRecent })` returns the SQL condition for a first download. Default: every visible record. It may
  *   use $companyId, $userId, $isManager, $today and $recentSince. `isRecent(userColumn?)` returns the condition for
  *   recently changed rows, which for a rep also requires `userColumn` to be that rep.
+ * - `related` maps other collections to the SQL condition for the records that GET /records adds. Each field of the
+ *   record is bound under its name.
  */
 
 const SQL_TYPES = {
@@ -40,6 +42,7 @@ const DEFAULT_SYNC_POLICY = {
   ownerFields: [],
   isPrivate: false,
   workingSet: () => 'TRUE',
+  related: {},
 };
 
 function describeTable({ name, collection, attributes, sync }) {

@@ -34,5 +34,6 @@ export const model = {
       SELECT id FROM orders WHERE company_id = $companyId AND state IN ('draft', 'confirmed')
       UNION SELECT id FROM orders WHERE company_id = $companyId AND ${isRecent('rep_id')}
       UNION SELECT order_id FROM invoices WHERE company_id = $companyId AND ${isRecent('rep_id')})`,
+    related: { invoices: 'id = $invoiceId' },
   },
 };

@@ -22,5 +22,13 @@ export const model = {
     createdAt: DataTypes.DATE,
     operationId: DataTypes.UUID,
   },
-  sync: { workingSet: ({ isRecent }) => `unallocated > 0 OR ${isRecent('rep_id')}` },
+  sync: {
+    workingSet: ({ isRecent }) => `unallocated > 0 OR ${isRecent('rep_id')}`,
+    related: {
+      invoices: `id IN (
+        SELECT (json_array_elements(allocations) ->> 'invoiceId')::uuid FROM payments
+        WHERE company_id = $companyId AND id = $id)`,
+      paymentReversals: 'id = $reversalId',
+    },
+  },
 };

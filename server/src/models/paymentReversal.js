@@ -17,5 +17,5 @@ export const model = {
     createdAt: DataTypes.DATE,
     operationId: DataTypes.UUID,
   },
-  sync: { workingSet: ({ isRecent }) => isRecent() },
+  sync: { workingSet: ({ isRecent }) => isRecent(), related: { payments: 'id = $paymentId' } },
 };

@@ -9,7 +9,7 @@ import { getTable } from '../../models/index.js';
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 
 // PostgreSQL rejects a malformed UUID, where a store in memory finds nothing.
-const isValidKey = (column, value) => column.sqlType !== 'uuid' || UUID_PATTERN.test(value);
+export const isValidKey = (column, value) => column.sqlType !== 'uuid' || UUID_PATTERN.test(value);
 
 export class CollectionLookup {
   isLoaded = false;
