@@ -44,6 +44,11 @@ export function createClient(services) {
     return changes;
   }
 
+  function getServerTime() {
+    const clockOffsetMs = controller.engine?.synchronizer.clockOffsetMs ?? 0;
+    return new Date(services.clock.now().getTime() + clockOffsetMs).toISOString();
+  }
+
   return {
     store,
     start: () => controller.start(),
@@ -53,6 +58,7 @@ export function createClient(services) {
     signOut: () => controller.signOut(),
     setServerUrl: (address) => controller.setServerUrl(address),
     syncNow: async () => controller.engine?.requestSync(),
+    getServerTime,
 
     commit: (requests, options) => changeQueue(commitOperations, requests, options),
     preview(requests, options) {

@@ -1,6 +1,5 @@
 import { assertExpectedReply } from '../api/sendRequest.js';
 import { ChangeSet, WORKING_TIER } from '../cache/ChangeSet.js';
-import { getLatestTime } from '../time.js';
 
 const PULL_PATH = '/sync/pull';
 const PAGE_TIMEOUT_MS = 60_000;
@@ -14,25 +13,18 @@ export class PagedPull {
   constructor(baseTimestamp, epoch) {
     this.baseTimestamp = baseTimestamp;
     this.epoch = epoch;
-    this.since = baseTimestamp;
   }
 
-  /**
-   * Resolves when `changeSet` brings the cache to the server's state at `timestamp`. Records can change between
-   * pages, so that is only certain after a reply that needed no second page.
-   */
+  /** Resolves when `changeSet` brings the cache to the server's state at `timestamp`. */
   async download(api, { checkpoint, onProgress }) {
-    let isConsistent = false;
-    while (!isConsistent) {
-      const params = { since: this.since, page: this.page, checkpoint: getLatestTime(checkpoint, this.timestamp) };
+    do {
+      const params = { since: this.baseTimestamp, page: this.page, checkpoint };
       const reply = await api.get(PULL_PATH, params, { timeoutMs: PAGE_TIMEOUT_MS });
       assertExpectedReply(reply?.timestamp && reply.serverTime, PULL_PATH);
       this.addPage(reply);
       if (reply.progress !== undefined) onProgress(reply.progress);
-      isConsistent = !this.page && !reply.nextPage;
       this.page = reply.nextPage;
-      if (!reply.nextPage) this.since = reply.timestamp;
-    }
+    } while (this.page);
   }
 
   addPage({ timestamp, serverTime, changes = {}, removed = {} }) {

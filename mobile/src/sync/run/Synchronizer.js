@@ -12,6 +12,8 @@ import { compactQueue, isCompactionDue, requeueAfterRestore, settleQueue } from 
 export class Synchronizer {
   /** The pull that a network error interrupted, if any. */
   unfinishedPull = null;
+  /** By how much the server's clock was ahead of the device's at the last pull. */
+  clockOffsetMs = 0;
 
   constructor({ replica, api, deviceId, onProgress }) {
     Object.assign(this, { replica, api, deviceId, onProgress });
@@ -64,6 +66,7 @@ export class Synchronizer {
       throw error;
     }
     this.serverTime = pull.serverTime;
+    this.clockOffsetMs = Date.parse(pull.serverTime) - replica.services.clock.now().getTime();
     return pull;
   }
 
