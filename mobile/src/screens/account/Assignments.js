@@ -3,12 +3,12 @@ import { useNameLookup } from '../../hooks/index.js';
 
 const joinNames = (ids, getName) => ids.map((id) => getName(id)).join(', ');
 
-/** The warehouses and journals of `user`. `action` holds LinkButton props. */
-export function Assignments({ user, action }) {
+/** The warehouses and journals of `user`. */
+export function Assignments({ user }) {
   const warehouseNames = joinNames(user.warehouseIds, useNameLookup('warehouses'));
   const journalNames = joinNames(user.journalIds, useNameLookup('journals'));
   return (
-    <Section title="Assignments" action={action}>
+    <Section title="Assignments">
       <ListCard>
         <ListRow
           icon="cube"
