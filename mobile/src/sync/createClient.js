@@ -8,7 +8,7 @@ import {
   discardItem,
   markInvoiceShared,
   planDiscard,
-  retryItem,
+  retryItems,
 } from './commit/queueCommands.js';
 import { findWithdrawableInvoice } from './commit/withdrawal.js';
 import { SessionController } from './session/SessionController.js';
@@ -66,7 +66,7 @@ export function createClient(services) {
       return { outcomes, records };
     },
     getRecordsBefore: (operationId) => replayBefore(getReplica(), operationId),
-    retry: (queueItem) => changeQueue(retryItem, queueItem),
+    retry: (...queueItems) => changeQueue(retryItems, queueItems),
     discard: (queueItem) => changeQueue(discardItem, queueItem),
     canDiscard: (queueItem) => planDiscard(getReplica(), queueItem) !== null,
     markShared: async (_collection, id) => markInvoiceShared(getReplica(), id),

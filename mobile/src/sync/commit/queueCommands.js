@@ -34,23 +34,25 @@ export async function commitSignature(replica, base64Png) {
   await replica.transact(() => replica.appendEvent({ type: 'commit', additions: [{ entry }] }));
 }
 
-function listFailedEntries({ queue }, queueItem) {
-  const isOfItem = (entry) => getDocumentKey(entry.operation) === queueItem.key;
-  return queue.listEntries().filter((entry) => entry.status === 'failed' && isOfItem(entry));
+function listFailedEntries({ queue }, queueItems) {
+  const keys = new Set(queueItems.map(({ key }) => key));
+  return queue
+    .listEntries()
+    .filter(({ status, operation }) => status === 'failed' && keys.has(getDocumentKey(operation)));
 }
 
 async function updateEntries(replica, entries, fields) {
   if (entries.length > 0) await replica.appendEvent({ type: 'update', ids: entries.map(getEntryId), fields });
 }
 
-/** Queues the item's failed operations again, unchanged. */
-export function retryItem(replica, queueItem) {
-  return replica.transact(() => updateEntries(replica, listFailedEntries(replica, queueItem), { status: 'pending' }));
+/** Queues the items' failed operations again, unchanged. */
+export function retryItems(replica, queueItems) {
+  return replica.transact(() => updateEntries(replica, listFailedEntries(replica, queueItems), { status: 'pending' }));
 }
 
 /** Returns the entries that discarding `queueItem` removes, or null when it cannot be discarded. */
 export function planDiscard(replica, queueItem) {
-  const failedEntries = listFailedEntries(replica, queueItem);
+  const failedEntries = listFailedEntries(replica, [queueItem]);
   if (failedEntries.length === 0) return null;
   return findDiscardableEntries(replica.queue.listEntries(), failedEntries, replica.cache.records);
 }
