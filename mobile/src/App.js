@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { AppProviders } from './AppProviders.js';
 import { AppNavigation } from './navigation/AppNavigation.js';
+import { SyncToasts } from './screens/sync/index.js';
 import { StoreProvider } from './store/index.js';
 import { useAppFonts } from './theme/index.js';
 
@@ -12,6 +13,7 @@ export function App({ services, children }) {
       <StatusBar style="auto" />
       {/* The store reads its cache while the fonts load. */}
       <StoreProvider services={services}>
+        <SyncToasts />
         {areFontsReady && <AppNavigation />}
         {areFontsReady && children}
       </StoreProvider>

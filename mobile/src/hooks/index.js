@@ -10,5 +10,6 @@ export { useNewId } from './useNewId.js';
 export { useRecordEditor } from './useRecordEditor.js';
 export { useScreenLink } from './useScreenLink.js';
 export { useSearch } from './useSearch.js';
+export { IsSheetShownContext, useSheetAutoFocus } from './useSheetAutoFocus.js';
 export { useSortedRecords } from './useSortedRecords.js';
 export { ToastContext, useToast } from './useToast.js';

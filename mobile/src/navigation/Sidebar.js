@@ -52,9 +52,14 @@ export function Sidebar({ navigation, openNames }) {
     >
       <View style={styles.brand}>
         <Logo />
-        <Text variant="total" tone="inverse">
-          Roadtill
-        </Text>
+        <View style={styles.fill}>
+          <Text variant="total" tone="inverse">
+            Roadtill
+          </Text>
+          <Text variant="caption" numberOfLines={1} style={styles.detail}>
+            {company.name}
+          </Text>
+        </View>
       </View>
       <ScrollView contentContainerStyle={styles.groups}>
         {groups.map(({ title, entries }, index) => (
@@ -73,7 +78,7 @@ export function Sidebar({ navigation, openNames }) {
       </ScrollView>
       <Touchable
         role="link"
-        aria-label={`Profile: ${user.displayName}`}
+
         onPress={() => navigation.navigate('Profile')}
         style={[styles.profile, currentName === 'Profile' && styles.currentProfile]}
       >
@@ -82,11 +87,7 @@ export function Sidebar({ navigation, openNames }) {
           <Text variant="label" tone="inverse" numberOfLines={1}>
             {user.displayName}
           </Text>
-          <Text
-            variant="caption"
-            numberOfLines={1}
-            style={styles.role}
-          >{`${ROLE_LABELS[user.role]} · ${company.name}`}</Text>
+          <Text variant="caption" numberOfLines={1} style={styles.detail}>{`Profile · ${ROLE_LABELS[user.role]}`}</Text>
         </View>
       </Touchable>
     </View>
@@ -126,5 +127,5 @@ const useStyles = createStyles(({ colors, sizes }) => ({
     borderColor: colors.sidebarHighlight,
   },
   currentProfile: { backgroundColor: colors.sidebarHighlight },
-  role: { color: colors.sidebarSecondaryText },
+  detail: { color: colors.sidebarSecondaryText },
 }));

@@ -23,10 +23,21 @@ export function createAddressCodec(screens, basePath) {
   };
 }
 
-/** Returns a navigation state that shows `route` with the tabs beneath it, so that Back always leads somewhere. */
-export function buildSignedInState(route, tabNames) {
-  if (tabNames.includes(route.name)) return { routes: [{ name: TABS_ROUTE, state: { routes: [route] } }] };
-  return { index: 1, routes: [{ name: TABS_ROUTE }, route] };
+/** Returns the screen whose whole path is the first segment of `screen`'s, such as Customers for a customer. */
+function findParentScreen(screen, screens) {
+  const [firstSegment] = screen.path.split('/');
+  return screens.find((other) => other !== screen && other.path === firstSegment);
+}
+
+/** Returns a navigation state that shows `route` above its list and the tabs, so that Back always leads somewhere. */
+export function buildSignedInState(route, allowedScreens, tabNames) {
+  const isTab = ({ name }) => tabNames.includes(name);
+  const parent = !isTab(route) && findParentScreen(allowedScreens.get(route.name), [...allowedScreens.values()]);
+  const [baseRoute, ...pushedRoutes] = parent ? [{ name: parent.name }, route] : [route];
+  const baseRoutes = isTab(baseRoute)
+    ? [{ name: TABS_ROUTE, state: { routes: [baseRoute] } }]
+    : [{ name: TABS_ROUTE }, baseRoute];
+  return { routes: [...baseRoutes, ...pushedRoutes] };
 }
 
 /** Returns the visible route of `state`. The tabs have no state of their own until they are first used. */

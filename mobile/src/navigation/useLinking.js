@@ -22,7 +22,7 @@ export function useLinking(allowedScreens, tabNames) {
     const launch = launchRef.current;
     const target = [route, !launch.isUsed && launch.route].find(isAllowed);
     launch.isUsed = true;
-    return buildSignedInState(target ?? { name: tabNames[0] }, tabNames);
+    return buildSignedInState(target ?? { name: tabNames[0] }, allowedScreens, tabNames);
   }
 
   return {

@@ -6,6 +6,9 @@ import { Touchable } from '../base/Touchable.js';
 
 // Characters of title and value that fit on a phone's line beside a status pill.
 const MAX_INLINE_LENGTH = 20;
+// A longer value would leave no room for the title, so it gets a line of its own.
+const MAX_VALUE_LENGTH = 15;
+const MAX_NARROW_VALUE_LENGTH = 12;
 
 /**
  * One row of a ListCard or DataList.
@@ -34,7 +37,23 @@ export function ListRow({
   const { isNarrow, isWide } = useTheme();
   const hasValue = value !== undefined && value !== null;
   const isStacked = !isWide && (isNarrow || Boolean(leading) || `${title}${value}`.length > MAX_INLINE_LENGTH);
+  const isValueBelow = !isWide && String(value).length > (isNarrow ? MAX_NARROW_VALUE_LENGTH : MAX_VALUE_LENGTH);
   const mainStyle = [styles.main, trailing && styles.mainBeforeControl];
+
+  const figures =
+    status || hasValue ? (
+      <View style={[styles.figures, isStacked && styles.stackedFigures, isValueBelow && styles.figuresBelow]}>
+        {status}
+        {hasValue && (
+          <View style={styles.value}>
+            <Text variant="amount" tone={valueTone}>
+              {value}
+            </Text>
+            {valueCaption ? <Text variant="caption">{valueCaption}</Text> : null}
+          </View>
+        )}
+      </View>
+    ) : null;
 
   const content = (
     <>
@@ -49,20 +68,9 @@ export function ListRow({
           </Text>
         ) : null}
         {children}
+        {isValueBelow && figures}
       </View>
-      {status || hasValue ? (
-        <View style={isStacked ? styles.stackedFigures : styles.inlineFigures}>
-          {status}
-          {hasValue && (
-            <View style={styles.value}>
-              <Text variant="amount" tone={valueTone}>
-                {value}
-              </Text>
-              {valueCaption ? <Text variant="caption">{valueCaption}</Text> : null}
-            </View>
-          )}
-        </View>
-      ) : null}
+      {!isValueBelow && figures}
       {hasChevron && <Icon name="chevron-forward" size={18} tone="secondary" />}
     </>
   );
@@ -95,8 +103,16 @@ const useStyles = createStyles(() => ({
   },
   mainBeforeControl: { paddingRight: 8 },
   texts: { flex: 1 },
-  inlineFigures: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  figures: { flexDirection: 'row', alignItems: 'center', gap: 10 },
   stackedFigures: { flexDirection: 'column-reverse', alignItems: 'flex-end', gap: 2 },
+  figuresBelow: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: 8,
+    marginTop: 4,
+  },
   value: { alignItems: 'flex-end' },
-  control: { flexDirection: 'row', alignItems: 'center', paddingRight: 16, paddingVertical: 6 },
+  control: { flexDirection: 'row', alignItems: 'center', paddingRight: 16, paddingVertical: 10 },
 }));

@@ -25,8 +25,8 @@ export function FieldBox({
   text,
   placeholder,
   icon,
-  hasChevron = true,
   size = 'large',
+  hasChevron = size === 'large' || !icon,
   hasError,
   isFocused,
   disabled,
@@ -51,7 +51,7 @@ export function FieldBox({
   );
 }
 
-export const useFieldStyles = createStyles(({ colors, radii, sizes }) => ({
+export const useFieldStyles = createStyles(({ colors, isNarrow, radii, sizes }) => ({
   field: { gap: 6 },
   box: {
     flexDirection: 'row',
@@ -64,7 +64,7 @@ export const useFieldStyles = createStyles(({ colors, radii, sizes }) => ({
     backgroundColor: colors.card,
   },
   large: { minHeight: sizes.control },
-  small: { minHeight: sizes.target },
+  small: { minHeight: sizes.target, gap: 8, paddingHorizontal: isNarrow ? 10 : 14 },
   focused: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.tones.danger.text, boxShadow: `inset 0 0 0 1px ${colors.tones.danger.text}` },
   disabled: { backgroundColor: colors.muted, borderColor: colors.border },

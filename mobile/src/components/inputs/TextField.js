@@ -1,5 +1,6 @@
 import { Input } from '@rneui/themed';
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useSheetAutoFocus } from '../../hooks/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Icon } from '../base/Icon.js';
 import { Text } from '../base/Text.js';
@@ -25,6 +26,7 @@ export function TextField({
   multiline = false,
   disabled = false,
   style,
+  ref,
   ...inputProps
 }) {
   const styles = useStyles();
@@ -32,6 +34,10 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+
+  const inputRef = useRef(null);
+  useImperativeHandle(ref, () => inputRef.current, []);
+  useSheetAutoFocus(inputRef, Boolean(inputProps.autoFocus));
 
   function renderTrailing() {
     if (disabled) return <Icon name="lock-closed" size={18} tone="secondary" />;
@@ -51,6 +57,7 @@ export function TextField({
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} style={style}>
       <Input
+        ref={inputRef}
         aria-label={label}
         aria-invalid={Boolean(error)}
         value={value ?? ''}

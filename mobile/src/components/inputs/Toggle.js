@@ -40,7 +40,7 @@ export function Toggle({ caption, ...switchProps }) {
 export function SwitchRow({ label, description, error, isPadded = true, ...switchProps }) {
   const styles = useStyles();
   return (
-    <SwitchControl label={label} {...switchProps} style={[styles.row, isPadded && styles.paddedRow]}>
+    <SwitchControl {...switchProps} style={[styles.row, isPadded && styles.paddedRow]}>
       <View style={styles.texts}>
         <Text variant="strong">{label}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}

@@ -8,7 +8,7 @@ import { InputScope } from '../inputs/InputScope.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
 const MAX_WIDTHS = { narrow: 420, form: 680, full: '100%' };
-const FULL_WIDTH_FOOTER_MAX_WIDTH = 520;
+
 // Leaves the error under a focused field visible.
 const FOCUSED_FIELD_CLEARANCE = 56;
 
@@ -111,5 +111,6 @@ const useStyles = createStyles(({ colors, isWide, sizes }) => ({
     borderColor: colors.border,
   },
   footerContent: { gap: 8 },
-  trailingFooterContent: { alignSelf: 'flex-end', maxWidth: FULL_WIDTH_FOOTER_MAX_WIDTH },
+  // Lines up with the second of two Columns.
+  trailingFooterContent: { alignSelf: 'flex-end', width: '50%', minWidth: 420, paddingLeft: 12 },
 }));

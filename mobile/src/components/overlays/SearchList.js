@@ -1,12 +1,20 @@
 import { FlashList } from '@shopify/flash-list';
+import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSearch } from '../../hooks/index.js';
+import { useTheme } from '../../theme/index.js';
 import { EmptyState } from '../feedback/EmptyState.js';
 import { SearchField } from '../inputs/SearchField.js';
 
 /** The body of a `<Sheet scroll={false}>`: a search field over a virtualized list. Enter picks a single match. */
 export function SearchList({ items, search, placeholder, renderRow, keyExtractor = (item) => item.id, onPick, empty }) {
+  const { isWide } = useTheme();
+  const listRef = useRef(null);
   const { query, setQuery, results } = useSearch(items, search);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   const noMatches = (
     <EmptyState icon="search" tone="neutral" title="Nothing matches" message="Check the spelling, or type less." />
   );
@@ -14,6 +22,7 @@ export function SearchList({ items, search, placeholder, renderRow, keyExtractor
     <>
       <View style={styles.search}>
         <SearchField
+          autoFocus={isWide}
           value={query}
           onChange={setQuery}
           placeholder={placeholder}
@@ -21,6 +30,7 @@ export function SearchList({ items, search, placeholder, renderRow, keyExtractor
         />
       </View>
       <FlashList
+        ref={listRef}
         data={results}
         renderItem={({ item }) => renderRow(item)}
         keyExtractor={keyExtractor}

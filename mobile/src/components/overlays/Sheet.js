@@ -8,7 +8,9 @@ function OpenSheet(props) {
   const hostId = useId();
   const { registerHost, topHostId, dialog } = useContext(DialogHostContext) ?? {};
   useEffect(() => registerHost?.(hostId), [registerHost, hostId]);
-  return <SheetFrame {...props} nestedModal={topHostId === hostId ? dialog : null} />;
+  const isTopHost = topHostId === hostId;
+  const isCovered = isTopHost ? Boolean(dialog) : topHostId !== undefined;
+  return <SheetFrame {...props} isCovered={isCovered} nestedModal={isTopHost ? dialog : null} />;
 }
 
 /**

@@ -1,8 +1,8 @@
 import { useLayoutEffect, useState } from 'react';
-import { Animated, Keyboard, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Keyboard, Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAnimatedNumber } from '../../hooks/index.js';
+import { IsSheetShownContext, useAnimatedNumber } from '../../hooks/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Text } from '../base/Text.js';
 import { IconButton } from '../buttons/IconButton.js';
@@ -37,6 +37,7 @@ export function SheetFrame({
   footer,
   scroll = true,
   isPadded = true,
+  isCovered,
   nestedModal,
   children,
 }) {
@@ -44,6 +45,7 @@ export function SheetFrame({
   const { isWide } = useTheme();
   const insets = useSafeAreaInsets();
   const canPresent = useCanPresent();
+  const [isShown, setIsShown] = useState(false);
   const progress = useAnimatedNumber(canPresent ? 1 : 0);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [isWide ? 12 : 120, 0] });
   if (!canPresent) return null;
@@ -55,7 +57,11 @@ export function SheetFrame({
       navigationBarTranslucent
       supportedOrientations={ORIENTATIONS}
       aria-label={title}
+      // react-native-web drops the role of a covered modal but leaves its content readable.
+      aria-hidden={Platform.OS === 'web' && isCovered}
+
       onRequestClose={onClose}
+      onShow={() => setIsShown(true)}
     >
       <Animated.View style={[styles.backdrop, { opacity: progress }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -81,20 +87,22 @@ export function SheetFrame({
               </View>
               <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
             </View>
-            <InputScope>
-              {scroll ? (
-                <ScrollView
-                  keyboardShouldPersistTaps="handled"
-                  alwaysBounceVertical={false}
-                  contentContainerStyle={isPadded && styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                <View style={styles.fill}>{children}</View>
-              )}
-              {footer ? <View style={styles.footer}>{footer}</View> : null}
-            </InputScope>
+            <IsSheetShownContext value={isShown}>
+              <InputScope>
+                {scroll ? (
+                  <ScrollView
+                    keyboardShouldPersistTaps="handled"
+                    alwaysBounceVertical={false}
+                    contentContainerStyle={isPadded && styles.content}
+                  >
+                    {children}
+                  </ScrollView>
+                ) : (
+                  <View style={styles.fill}>{children}</View>
+                )}
+                {footer ? <View style={styles.footer}>{footer}</View> : null}
+              </InputScope>
+            </IsSheetShownContext>
           </Animated.View>
           {/* After the panel in the tree, so that keyboard focus starts inside the panel. */}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

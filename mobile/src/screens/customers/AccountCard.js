@@ -57,8 +57,13 @@ export function AccountCard({ customer, openInvoices }) {
           <Text variant="heading" role="heading" aria-level={2}>
             {customer.name}
           </Text>
+          {customer.address ? (
+            <Text variant="caption" selectable>
+              {customer.address}
+            </Text>
+          ) : null}
           <Text variant="caption" selectable>
-            {joinDetails(customer.code, customer.address, customer.phone, describeTerms(customer))}
+            {joinDetails(customer.code, describeTerms(customer), customer.phone)}
           </Text>
           <SyncStatePill collection="customers" id={customer.id} />
         </Stack>

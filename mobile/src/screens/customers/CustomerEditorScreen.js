@@ -15,7 +15,7 @@ import { useCompany, useFormatters, useRecords, useSyncStatus, useUser } from '.
 import { PinFields } from './PinFields.js';
 import { suggestCustomerCode } from './suggestCustomerCode.js';
 
-const LOCKED_HINT = 'Only a Manager can change this.';
+const LOCKED_HINT = 'Set by a Manager.';
 
 function useBlankCustomer() {
   const user = useUser();

@@ -12,6 +12,7 @@ import {
   StatusPill,
 } from '../../components/index.js';
 import { useCanOpen, useSearch, useSortedRecords } from '../../hooks/index.js';
+import { ExportButton } from '../../lists/index.js';
 import { useFormatters, useRecords, useToday } from '../../store/index.js';
 import { useTheme } from '../../theme/index.js';
 import { describeTerms } from './describeTerms.js';
@@ -54,7 +55,7 @@ function NoCustomers({ hasCustomers, query, filter, onAdd }) {
 }
 
 export function CustomersScreen({ navigation, route }) {
-  const { isNarrow } = useTheme();
+  const { isNarrow, isWide } = useTheme();
   const { formatMoney } = useFormatters();
   const customers = useSortedRecords('customers');
   const overdueByCustomer = useOverdueByCustomer();
@@ -93,7 +94,12 @@ export function CustomersScreen({ navigation, route }) {
     <Screen
       scroll={false}
       hasBell
-      actions={addCustomer && <HeaderAction kind="primary" icon="add" title="New customer" onPress={addCustomer} />}
+      actions={
+        <>
+          {isWide && <ExportButton name="customers" params={{ state: filter.value }} />}
+          {addCustomer && <HeaderAction kind="primary" icon="add" title="New customer" onPress={addCustomer} />}
+        </>
+      }
     >
       <DataList
         data={results}

@@ -2,11 +2,11 @@ import { ROLE_LABELS } from '@roadtill/core';
 import { Avatar, CountBadge, joinDetails, ListCard, ListRow, Screen, Section } from '../../components/index.js';
 import { describeEntry, listMoreGroups } from '../../navigation/menu.js';
 import { useMenu, useMenuCounts } from '../../navigation/useMenu.js';
-import { useCompany, useUser } from '../../store/index.js';
+import { useUser } from '../../store/index.js';
 
 export function MoreScreen({ navigation }) {
   const user = useUser();
-  const company = useCompany();
+
   const menu = useMenu();
   const counts = useMenuCounts();
 
@@ -14,10 +14,9 @@ export function MoreScreen({ navigation }) {
     <Screen hasBell>
       <ListCard>
         <ListRow
-          label={`Profile: ${user.displayName}`}
           leading={<Avatar name={user.displayName} size={48} />}
           title={user.displayName}
-          subtitle={joinDetails(ROLE_LABELS[user.role], company.name)}
+          subtitle={joinDetails('Profile', ROLE_LABELS[user.role])}
           onPress={() => navigation.navigate('Profile')}
         />
       </ListCard>

@@ -14,6 +14,7 @@ import {
   Text,
 } from '../../components/index.js';
 import { useScreenLink, useSearch, useSortedRecords } from '../../hooks/index.js';
+import { ExportButton } from '../../lists/index.js';
 import { useFormatters, useSyncStatus } from '../../store/index.js';
 import { useTheme } from '../../theme/index.js';
 import { useListedGroups } from './useListedGroups.js';
@@ -152,6 +153,7 @@ export function ProductsScreen({ navigation }) {
       actions={
         <>
           {isWide && relatedButtons}
+          {isWide && <ExportButton name="products" />}
           {addProduct && <HeaderAction kind="primary" icon="add" title="New product" onPress={addProduct} />}
         </>
       }
