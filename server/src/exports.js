@@ -13,6 +13,8 @@ export { saveSignature } from './services/media/signatures.js';
 export { denyOtp, issueOtp } from './services/otp/decideOtp.js';
 export { requestOtp } from './services/otp/requestOtp.js';
 export { verifyOtp } from './services/otp/verifyOtp.js';
+export { findChromium } from './services/pdf/findChromium.js';
+export { PdfService } from './services/pdf/PdfService.js';
 export { selectRecords, selectStoredRecords } from './services/records/selectRecords.js';
 export { writeCompanyRecords } from './services/records/writeCompanyRecords.js';
 export { startSession } from './services/sessions/sessions.js';

@@ -5,6 +5,7 @@ import { ConfigError, loadServerConfig } from './config/settings.js';
 import { createServer } from './createServer.js';
 import { migrateDatabase } from './migrations/index.js';
 import { createSmtpMailer } from './services/mail/createSmtpMailer.js';
+import { PdfService } from './services/pdf/PdfService.js';
 
 function describeStartupError(error) {
   if (error instanceof ConfigError) return error.message;
@@ -24,16 +25,17 @@ async function runServer() {
   const config = loadServerConfig();
   const logger = createLogger(config.logLevel);
   const database = await connectDatabase(config.databaseUrl);
+  const pdf = new PdfService({ chromiumPath: config.chromiumPath });
   try {
     for (const migration of await migrateDatabase(database)) logger.info({ migration }, 'Migration applied');
-    const server = createServer({ database, mailer: createSmtpMailer(config), config, logger });
+    const server = createServer({ database, mailer: createSmtpMailer(config), pdf, config, logger });
     const url = await server.listen(config.port, config.host);
     const stopSignal = waitForStopSignal();
     logger.info({ url }, 'Server listening');
     logger.info({ signal: await stopSignal }, 'Server stopping');
     await server.close();
   } finally {
-    await database.close();
+    await Promise.all([pdf.close(), database.close()]);
   }
 }
 

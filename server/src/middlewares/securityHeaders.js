@@ -16,8 +16,9 @@ const PORTAL_DIRECTIVES = {
   workerSrc: ["'self'"],
 };
 
+// Google's Content Security Policy guide for the Maps JavaScript API lists 'unsafe-eval' and blob: for scripts.
 const GOOGLE_MAPS_SOURCES = {
-  scriptSrc: ['https://maps.googleapis.com', 'https://maps.gstatic.com', "'wasm-unsafe-eval'"],
+  scriptSrc: ['https://maps.googleapis.com', 'https://maps.gstatic.com', "'unsafe-eval'", 'blob:'],
   styleSrc: ['https://fonts.googleapis.com'],
   imgSrc: [
     'https://*.googleapis.com',

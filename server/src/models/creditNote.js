@@ -30,6 +30,12 @@ export const model = {
   },
   sync: {
     workingSet: ({ isRecent }) => `unallocated > 0 OR ${isRecent('rep_id')}`,
-    related: { invoices: 'id = $invoiceId', orders: 'customer_id = $customerId AND invoice_id = $invoiceId' },
+    related: {
+      invoices: `id IN (
+        SELECT $invoiceId::uuid
+        UNION SELECT (json_array_elements(allocations) ->> 'invoiceId')::uuid FROM credit_notes
+        WHERE company_id = $companyId AND id = $id)`,
+      orders: 'customer_id = $customerId AND invoice_id = $invoiceId',
+    },
   },
 };

@@ -73,10 +73,11 @@ export class RecordLoader {
     this.queuedLookups.clear();
     const parameters = new BindParameters({ companyId: this.companyId });
     const selects = lookups.map((lookup) => {
-      const { collection, name } = lookup.table;
+      const { collection } = lookup.table;
+      const { from, where } = lookup.takeClauses(parameters);
       return `
-        SELECT '${collection}' AS collection, json_agg(${buildStoredJsonSql(collection)}) AS records FROM ${name}
-        WHERE company_id = $companyId AND ${lookup.takeConditionSql(parameters)}`;
+        SELECT '${collection}' AS collection, json_agg(${buildStoredJsonSql(collection)}) AS records FROM ${from}
+        WHERE company_id = $companyId AND ${where}`;
     });
     const rows = await selectRows(this.database, selects.join(' UNION ALL '), parameters.values, this.transaction);
     for (const { collection, records } of rows) {

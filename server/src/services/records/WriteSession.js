@@ -7,6 +7,7 @@ import { writeChanges } from './writeChanges.js';
 export class WriteSession {
   changedCollections = new Set();
   tombstonedCollections = new Set();
+  pendingWrite = Promise.resolve();
 
   /** Core's records interface. It delegates to the current overlay, which `run` and `flush` replace. */
   records = {
@@ -38,33 +39,60 @@ export class WriteSession {
         return this.runAtomically(task);
       } catch (error) {
         if (!(error instanceof RecordsNotLoadedError)) throw error;
-        await this.loader.loadQueued();
+        await this.loadQueued();
       }
     }
   };
 
   /** Loads what `read(records)` reads, with one query per level of references. Unloaded records read as absent. */
   prefetch = async (read) => {
-    while (this.loader.recordReads(() => read(this.records))) await this.loader.loadQueued();
+    while (this.loader.recordReads(() => read(this.records))) await this.loadQueued();
   };
 
   /** Writes the changes made since the last flush. If it rejects, they are discarded. */
   flush = async () => {
+    const changeSet = await this.takeChangeSet();
+    if (!changeSet) return;
+    await writeChanges(this, changeSet);
+    this.markStored(changeSet);
+  };
+
+  /**
+   * Like `flush`, but resolves while PostgreSQL is still writing, so that the caller can compute meanwhile. If the
+   * write fails, every later load and flush of this session rejects with its error.
+   */
+  async startFlush() {
+    const changeSet = await this.takeChangeSet();
+    if (!changeSet) return;
+    this.pendingWrite = writeChanges(this, changeSet);
+    // Prevents an unhandled rejection until the next load or flush awaits it.
+    this.pendingWrite.catch(() => {});
+    this.markStored(changeSet);
+  }
+
+  async takeChangeSet() {
+    await this.pendingWrite;
     const { overlay, loader } = this;
     this.overlay = new RecordOverlay(loader);
     const tableChanges = listTableChanges(overlay);
-    if (tableChanges.length === 0) return;
+    if (tableChanges.length === 0) return undefined;
 
     const collectTombstones = () => tableChanges.flatMap((change) => listTombstones(change, loader));
     await this.prefetch(collectTombstones);
-    const tombstones = collectTombstones();
     const endedScopes = listEndedScopes(overlay.changed.list('users'), loader);
-    await writeChanges(this, { tableChanges, tombstones, endedScopes });
+    return { overlay, tableChanges, tombstones: collectTombstones(), endedScopes };
+  }
 
+  markStored({ overlay, tableChanges, tombstones }) {
     overlay.commit();
     for (const { table } of tableChanges) this.changedCollections.add(table.collection);
     for (const { collection } of tombstones) this.tombstonedCollections.add(collection);
-  };
+  }
+
+  async loadQueued() {
+    await this.pendingWrite;
+    await this.loader.loadQueued();
+  }
 
   runAtomically(task) {
     const parent = this.overlay;

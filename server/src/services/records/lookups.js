@@ -3,7 +3,8 @@ import { getTable } from '../../models/index.js';
 
 /*
  * A lookup tracks which keys of one access path are loaded. `request(key)` tells whether the key is loaded, and
- * queues it if not. `takeConditionSql(parameters)` returns the condition for the queued keys and marks them loaded.
+ * queues it if not. `takeClauses(parameters)` returns the SQL `{ from, where }` that selects the queued keys, and marks
+ * them loaded.
  */
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
@@ -22,9 +23,9 @@ export class CollectionLookup {
     return this.isLoaded;
   }
 
-  takeConditionSql() {
+  takeClauses() {
     this.isLoaded = true;
-    return 'TRUE';
+    return { from: this.table.name, where: 'TRUE' };
   }
 }
 
@@ -42,12 +43,21 @@ export class IdLookup {
     return false;
   }
 
-  takeConditionSql(parameters) {
+  takeClauses(parameters) {
     const column = this.table.columnsByField.get('id');
     const ids = [...this.queuedIds].filter((id) => isValidKey(column, id));
     for (const id of this.queuedIds) this.loadedIds.add(id);
     this.queuedIds.clear();
-    return `id = ANY(${parameters.add(ids, `${column.sqlType}[]`)})`;
+
+    // With `id = ANY(…)` the planner scans every row of a company that its statistics do not know yet. Only the
+    // primary key can serve this ordered seek, so the cost does not depend on statistics.
+    const { name } = this.table;
+    const from = `
+      unnest(${parameters.add(ids, `${column.sqlType}[]`)}) requested_id, LATERAL (
+        SELECT * FROM ${name} WHERE (company_id, id) >= ((SELECT $companyId::uuid), requested_id)
+        ORDER BY company_id, id LIMIT 1
+      ) ${name}`;
+    return { from, where: 'id = requested_id' };
   }
 }
 
@@ -81,7 +91,7 @@ export class IndexLookup {
     return false;
   }
 
-  takeConditionSql(parameters) {
+  takeClauses(parameters) {
     const { where, positiveField, minimumField } = this.index;
     const buildComparison = (field, operator, value) => {
       const { name, sqlType } = this.getColumn(field);
@@ -95,7 +105,7 @@ export class IndexLookup {
     for (const key of this.queuedValues.keys()) this.loadedMinimums.set(key, this.queuedMinimum);
     this.queuedValues.clear();
     this.queuedMinimum = null;
-    return conditions.join(' AND ');
+    return { from: this.table.name, where: conditions.join(' AND ') };
   }
 
   buildKeySql(parameters) {

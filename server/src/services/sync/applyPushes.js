@@ -3,6 +3,9 @@ import { prefetchOperation, PushProcessor, RecordsNotLoadedError, RuleError } fr
 import { isDataError } from '../database/errors.js';
 import { mapInTimeSlices } from './timeSlices.js';
 
+/** After this many operations, PostgreSQL writes the pushes applied so far while the next one is computed. */
+const MIN_OPERATIONS_PER_FLUSH = 250;
+
 function logOperationError(logger, error, { id, type }) {
   logger.error({ err: error, operationId: id, type }, 'Operation failed unexpectedly');
 }
@@ -95,7 +98,15 @@ export async function applyPushes(context, pushes) {
   const operations = pushes.flatMap((push) => push.operations);
   await prefetchOperations(context, operations);
   const resultLists = [];
-  for (const push of pushes) resultLists.push(await applyPush(context, push));
+  let unflushedCount = 0;
+  for (const push of pushes) {
+    if (unflushedCount >= MIN_OPERATIONS_PER_FLUSH) {
+      await session.startFlush();
+      unflushedCount = 0;
+    }
+    resultLists.push(await applyPush(context, push));
+    unflushedCount += push.operations.length;
+  }
   await session.flush();
   const timestamp = session.hasFlushedChanges ? session.timestamp : session.lastCommitAt;
   return resultLists.map((results) => ({ timestamp, results }));

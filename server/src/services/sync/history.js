@@ -15,7 +15,9 @@ const historySchema = z.object({
 });
 
 const DATED_SQL = 'customer_id = ANY($customerIds) AND date >= $from';
-const INVOICES_SQL = 'customer_id = ANY($customerIds) AND (date >= $from OR residual > 0)';
+// Ageing as of a past date needs the older invoices that were settled since. The extra day covers any time zone.
+const INVOICES_SQL = `customer_id = ANY($customerIds)
+  AND (date >= $from OR residual > 0 OR updated_at >= $from::date - 1)`;
 
 const CONDITIONS_BY_COLLECTION = {
   orders: `customer_id = ANY($customerIds)

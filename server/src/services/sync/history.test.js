@@ -49,6 +49,13 @@ test('history holds recent documents and older open invoices with their orders',
   assert.equal(timestamp, (await company.rep.pullAll()).timestamp);
 });
 
+test('history holds an older invoice that was settled recently', async () => {
+  const { invoiceId } = await company.sell(productId, 1);
+  await company.advanceDays(402);
+  await company.apply('payment.record', company.buildPayment(10));
+  assert.deepEqual(listIds((await fetchHistory([company.customerId])).body.changes.invoices), [invoiceId]);
+});
+
 test('a reply that would be too large answers a prefix of whole customers', async () => {
   const buildPayment = () =>
     buildOperation('payment.record', company.buildPayment(1), { createdAt: server.clock.now().toISOString() });

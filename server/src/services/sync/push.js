@@ -2,6 +2,7 @@ import { createTextSchema, LIMITS, parseInput, parseOperation, timeSchema } from
 import { z } from 'zod';
 import { HttpError } from '../../middlewares/HttpError.js';
 import { assertKnownCommit } from '../records/commits.js';
+import { KeyedQueue } from '../records/KeyedQueue.js';
 import { commitPush } from './pushBatches.js';
 import { mapInTimeSlices } from './timeSlices.js';
 
@@ -11,6 +12,9 @@ const pushSchema = z.object({
   checkpoint: timeSchema.nullish(),
 });
 
+// Parsing one push at a time lets the first reach the database while the others are still being parsed.
+const parseQueue = new KeyedQueue();
+
 /** Applies the untrusted `body` of a push as `user`. Returns `{ timestamp, results }`, with results in request order. */
 export async function pushOperations(dependencies, user, body) {
   const { deviceId, operations: inputs, checkpoint } = parseInput(pushSchema, body);
@@ -19,6 +23,6 @@ export async function pushOperations(dependencies, user, body) {
     throw new HttpError(413, 'limit_exceeded', message);
   }
   if (checkpoint) await assertKnownCommit(dependencies.database, user.companyId, checkpoint);
-  const operations = await mapInTimeSlices(inputs, parseOperation);
+  const operations = await parseQueue.add(user.companyId, () => mapInTimeSlices(inputs, parseOperation));
   return commitPush(dependencies, user.companyId, { actorId: user.id, deviceId, operations });
 }

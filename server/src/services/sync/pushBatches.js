@@ -3,7 +3,7 @@ import { writeCompanyRecords } from '../records/writeCompanyRecords.js';
 import { applyPushes } from './applyPushes.js';
 
 /** The most operations plus document lines in a batch of several pushes. It bounds memory and lock time. */
-const MAX_BATCH_SIZE = 20_000;
+const MAX_BATCH_SIZE = 10_000;
 
 /** For each database, the batch of each company that is still waiting for the lock. */
 const openBatchesByDatabase = new WeakMap();

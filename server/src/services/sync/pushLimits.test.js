@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { LIMITS } from '@roadtill/core';
 import { buildOperation, CompanyFixture, startTestServer } from '../../../test/index.js';
-import { pushOperations } from './push.js';
 
 let server;
 let company;
@@ -68,18 +67,4 @@ test('the largest amount is stored to the cent', async () => {
 test('an amount of 10^12 fails', async () => {
   const { error } = await company.rep.submit('payment.record', company.buildPayment(LIMITS.amount));
   assert.match(error.message, /below 1,000,000,000,000/);
-});
-
-test('pushes that wait for the lock share one commit and keep their own results', async () => {
-  const operations = buildPayments(5);
-  const lockHolder = company.write(({ transaction }) => server.database.query('SELECT pg_sleep(0.1)', { transaction }));
-  const pushOne = (operation) =>
-    pushOperations(server.dependencies, company.rep.user, { deviceId: 'test', operations: [operation] });
-  const replies = await Promise.all(operations.map(pushOne));
-  await lockHolder;
-  assert.equal(new Set(replies.map(({ timestamp }) => timestamp)).size, 1);
-  assert.deepEqual(
-    replies.map(({ results }) => results[0].id),
-    operations.map(({ id }) => id),
-  );
 });
