@@ -1,4 +1,5 @@
 import { RuleError } from '../common/RuleError.js';
+import { hasFeature } from '../company/permissions.js';
 import { defineIndex } from '../engine/indexes.js';
 import { notifyUser } from '../notifications/notify.js';
 
@@ -53,6 +54,15 @@ export function getRouteProgress({ stops }) {
 
 export function canDriveRoute({ role, active }) {
   return role === 'rep' && active;
+}
+
+export function canVisitCustomers(company, user) {
+  return canDriveRoute(user) && hasFeature(company, user, 'routes');
+}
+
+/** Returns the customers that a Manager put on `route`, in order. */
+export function listPlannedCustomerIds({ stops }) {
+  return stops.filter(({ isUnplanned }) => !isUnplanned).map(({ customerId }) => customerId);
 }
 
 export function getRequiredRep(context, repId, field) {

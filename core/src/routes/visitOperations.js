@@ -18,6 +18,8 @@ export const checkOutFieldsSchema = z.object({
   note: createOptionalTextSchema('Note', { max: 500 }),
 });
 
+export const skipFieldsSchema = z.object({ reason: reasonSchema });
+
 const VISIT_DEFINITION = { label: 'Visit', collection: 'visits', roles: ROLES, feature: 'routes' };
 
 const NEW_VISIT_DEFINITION = {
@@ -87,7 +89,7 @@ export const skipStopOperation = {
   ...NEW_VISIT_DEFINITION,
   type: 'visit.skip',
   label: 'Skipped stop',
-  schema: z.object({ id: idSchema, customerId: idSchema, reason: reasonSchema }),
+  schema: skipFieldsSchema.extend({ id: idSchema, customerId: idSchema }),
   apply(payload, context) {
     if (isVisitRecorded(context, payload)) return;
     const { id, customerId, reason } = payload;

@@ -1,13 +1,12 @@
 import { getDistanceMeters, hasPin } from '../common/geo.js';
 import { RuleError } from '../common/RuleError.js';
 import { defineIndex } from '../engine/indexes.js';
-import { getDayTrade } from './dayTrade.js';
 import { getRoute, getRouteId, updateStop } from './routeRecord.js';
+import { summarizeVisit } from './summarizeVisit.js';
 
 const MILLISECONDS_PER_MINUTE = 60_000;
 const ABANDONED_AFTER_MINUTES = 12 * 60;
 
-export const VISITS_BY_ROUTE = defineIndex({ collection: 'visits', fields: ['routeId'] });
 export const OPEN_VISITS_BY_REP = defineIndex({
   collection: 'visits',
   fields: ['repId'],
@@ -32,30 +31,6 @@ export function getVisitMinutes({ createdAt, checkOutAt }) {
 /** Tells a visit that is under way at the Date `now` from one whose check-out was forgotten. */
 export function isVisitUnderWay({ state, createdAt }, now) {
   return state === 'in_progress' && now - new Date(createdAt) < ABANDONED_AFTER_MINUTES * MILLISECONDS_PER_MINUTE;
-}
-
-function suggestOutcome({ invoices, undeliveredOrders, payments, creditNotes }) {
-  if (invoices.length > 0) return 'sold';
-  if (undeliveredOrders.length > 0) return 'ordered';
-  if (payments.length > 0) return 'paid';
-  return creditNotes.length > 0 ? 'returned' : 'noOrder';
-}
-
-/**
- * Returns `{ outcome, salesTotal, collectedTotal, documentIds }` for an open `visit`. It covers the rep's documents
- * for that customer and day that no other visit has counted, so a sale made before checking in is included.
- */
-export function summarizeVisit(records, visit) {
-  const otherVisits = records.find(VISITS_BY_ROUTE, visit.routeId).filter(({ id }) => id !== visit.id);
-  const countedIds = new Set(otherVisits.flatMap(({ documentIds }) => documentIds));
-  const trade = getDayTrade(
-    records,
-    visit,
-    ({ id, customerId }) => customerId === visit.customerId && !countedIds.has(id),
-  );
-  const { invoices, undeliveredOrders, payments, creditNotes, salesTotal, collectedTotal } = trade;
-  const documentIds = [invoices, undeliveredOrders, payments, creditNotes].flat().map(({ id }) => id);
-  return { outcome: suggestOutcome(trade), salesTotal, collectedTotal, documentIds: documentIds.sort() };
 }
 
 /** Tells whether this visit is stored already. Throws if its `id` belongs to a different one. */
