@@ -1,3 +1,4 @@
 export * from './cart.js';
 export * from './priceCart.js';
 export * from './purchaseHistory.js';
+export * from './saleOperations.js';

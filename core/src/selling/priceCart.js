@@ -1,4 +1,5 @@
-import { addDecimals, subtractDecimals } from '../common/decimal.js';
+import { addDecimals, subtractDecimals, sumDecimals } from '../common/decimal.js';
+import { LIMITS } from '../common/limits.js';
 import { computeTotals } from '../orders/totals.js';
 import { getEarnedFreeQuantity, isPromotionRunning } from '../products/promotions.js';
 import { getStockLevel } from '../stock/levels.js';
@@ -64,10 +65,17 @@ export function priceCart(cart, { records, company, promotions, today, confirmed
   });
   const taxRate = confirmedOrder?.taxRate ?? company.taxRate;
 
-  // Like the server, this counts a shortage only when the order takes more than it already holds.
-  function isShortOfStock(productId) {
-    const remainingQty = stock.getRemaining(productId);
-    return remainingQty < 0 && remainingQty < getStockLevel(records, cart.warehouseId, productId).qty;
+  // A level that is already negative is no shortage unless this order lowers it further.
+  function getSpareStock(productId) {
+    const lowestQty = Math.min(0, getStockLevel(records, cart.warehouseId, productId).qty);
+    return subtractDecimals(stock.getRemaining(productId), lowestQty);
+  }
+
+  // Promotion units give way to the lines that the user typed.
+  function getMaxQuantity({ productId, qty }) {
+    if (company.allowNegativeStock) return LIMITS.quantity;
+    const promotionQty = sumDecimals(promotionLines, (line) => (line.productId === productId ? line.qty : 0));
+    return Math.min(LIMITS.quantity, Math.max(0, sumDecimals([qty, promotionQty, getSpareStock(productId)])));
   }
 
   return {
@@ -76,7 +84,8 @@ export function priceCart(cart, { records, company, promotions, today, confirmed
     ...computeTotals(lines, taxRate, company.currency),
     promotionOffers,
     getRemainingStock: stock.getRemaining,
-    isShortOfStock,
+    getMaxQuantity,
+    isShortOfStock: (productId) => getSpareStock(productId) < 0,
     isDiscontinued: (line) => !signedLinesById.has(line.id) && !records.get('products', line.productId).active,
   };
 }

@@ -1,0 +1,137 @@
+import {
+  ActionTiles,
+  Banner,
+  Button,
+  Card,
+  Columns,
+  CustomerCard,
+  ErrorState,
+  FlagPills,
+  InvoiceStatusPill,
+  KeyValueList,
+  ListCard,
+  ListRow,
+  MissingRecordScreen,
+  Row,
+  Screen,
+  Section,
+  SkeletonList,
+} from '../../components/index.js';
+import { useName, useScreenLink } from '../../hooks/index.js';
+import { useDocument, useDocumentSyncState, useFormatters } from '../../store/index.js';
+import { describeTotals } from './describeTotals.js';
+import { OrderLines } from './detail/OrderLines.js';
+import { OrderTimeline } from './detail/OrderTimeline.js';
+import { useOrderActions } from './detail/useOrderActions.js';
+import { OrderProgressPill, useIsInvoiceQueued } from './OrderProgressPill.js';
+
+function SyncBanner({ order, isInvoiceQueued }) {
+  const syncState = useDocumentSyncState('orders', order.id);
+  const openQueue = useScreenLink()('SyncQueue');
+  if (syncState === 'failed') {
+    return (
+      <Banner
+        tone="danger"
+        message="The office refused this order."
+        action={{ title: 'See why', onPress: openQueue }}
+      />
+    );
+  }
+  if (syncState === 'synced') return null;
+  return (
+    <Banner
+      tone="attention"
+      icon="cloud-upload"
+      message={isInvoiceQueued ? 'Confirmed, invoice waiting for sync' : 'Saved on this device, waiting for sync'}
+    />
+  );
+}
+
+function InvoiceSection({ invoice }) {
+  const { formatMoney, formatShortDate } = useFormatters();
+  const openInvoice = useScreenLink()('Invoice', { invoiceId: invoice.id });
+  const subtitle =
+    invoice.residual > 0
+      ? `${formatMoney(invoice.residual)} due ${formatShortDate(invoice.dueDate)}`
+      : 'Nothing to pay';
+  return (
+    <Section title="Invoice">
+      <ListCard>
+        <ListRow
+          icon="document-text"
+          title={invoice.number}
+          subtitle={subtitle}
+          status={<InvoiceStatusPill invoice={invoice} />}
+          onPress={openInvoice}
+          hasChevron
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
+function OrderDetail({ order, records }) {
+  const formatters = useFormatters();
+  const linkTo = useScreenLink();
+  const invoice = order.invoiceId ? records.get('invoices', order.invoiceId) : undefined;
+  const isInvoiceQueued = useIsInvoiceQueued(order);
+  const { mainAction, actions } = useOrderActions({ order, invoice, isInvoiceQueued });
+  const details = [
+    { label: 'Sold by', value: useName('users', order.repId) },
+    { label: 'From', value: useName('warehouses', order.warehouseId) },
+    order.tmpNumber && order.tmpNumber !== order.number && { label: 'Temporary number', value: order.tmpNumber },
+  ];
+
+  return (
+    <Screen title={order.number} width="full" footer={mainAction && <Button {...mainAction} />}>
+      <SyncBanner order={order} isInvoiceQueued={isInvoiceQueued} />
+      <Columns>
+        <>
+          <CustomerCard
+            customer={records.get('customers', order.customerId)}
+            subtitle={formatters.formatDate(order.date)}
+            status={<OrderProgressPill order={order} />}
+            onPress={linkTo('Customer', { customerId: order.customerId })}
+          />
+          {order.flags.length > 0 && (
+            <Row wrap>
+              <FlagPills flags={order.flags} />
+            </Row>
+          )}
+          {actions.length > 0 && <ActionTiles actions={actions} />}
+          <OrderLines lines={order.lines} />
+          <Card>
+            <KeyValueList rows={describeTotals(order, formatters)} />
+          </Card>
+        </>
+        <>
+          {invoice && <InvoiceSection invoice={invoice} />}
+          <Section title="Progress">
+            <OrderTimeline order={order} invoice={invoice} records={records} />
+          </Section>
+          <Card>
+            <KeyValueList rows={details} />
+          </Card>
+        </>
+      </Columns>
+    </Screen>
+  );
+}
+
+export function OrderScreen({ route }) {
+  const { record: order, records, isLoading, error, refetch } = useDocument('orders', route.params.orderId);
+  if (order) return <OrderDetail order={order} records={records} />;
+  if (isLoading)
+    return (
+      <Screen>
+        <SkeletonList />
+      </Screen>
+    );
+  if (error && error.status !== 404)
+    return (
+      <Screen>
+        <ErrorState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  return <MissingRecordScreen noun="order" />;
+}

@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react';
+import { useToast } from '../../../hooks/index.js';
+import { useClient } from '../../../store/index.js';
+import { getCartKey, markLastCart } from './storedCarts.js';
+
+/** Holds the cart, restoring an unfinished one and storing every change. `cart` is undefined while it loads. */
+export function useStoredCart({ initialCart, orderId }) {
+  const client = useClient();
+  const toast = useToast();
+  const [state, setState] = useState({ cart: undefined, isDirty: false, isRestored: false });
+  // Two changes can come before a render, as when leaving a quantity field by tapping another stepper.
+  const latestCartRef = useRef();
+  const cartKey = getCartKey({ orderId, customerId: initialCart.customerId });
+
+  useEffect(() => {
+    function startEditing(storedCart) {
+      latestCartRef.current = storedCart ?? initialCart;
+      setState({ cart: latestCartRef.current, isDirty: Boolean(storedCart), isRestored: Boolean(storedCart) });
+    }
+    client.drafts.load(cartKey).then(startEditing, () => startEditing());
+  }, [client, cartKey, initialCart]);
+
+  const removeStoredCart = () => client.drafts.remove(cartKey);
+
+  async function storeCart(cart) {
+    await (cart.lines.length > 0 ? client.drafts.save(cartKey, cart) : removeStoredCart());
+    if (!orderId && !state.isDirty) await markLastCart(client, cartKey);
+  }
+
+  function updateCart(getNextCart) {
+    const cart = getNextCart(latestCartRef.current);
+    latestCartRef.current = cart;
+    setState((current) => ({ ...current, cart, isDirty: true }));
+    storeCart(cart).catch(toast.showError);
+  }
+
+  async function resetCart() {
+    await removeStoredCart();
+    latestCartRef.current = initialCart;
+    setState({ cart: initialCart, isDirty: false, isRestored: false });
+  }
+
+  return { ...state, cartKey, updateCart, resetCart, removeStoredCart };
+}
