@@ -18,7 +18,7 @@ export function ForgotPasswordScreen({ navigation, route }) {
   });
 
   return (
-    <WelcomeScreen title="Forgot your password?" message="We will e-mail you a code to choose a new one.">
+    <WelcomeScreen title="Forgot your password?" message="We will e-mail you a code to reset it.">
       <Form form={form}>
         <ServerAddressField />
         <EmailField />

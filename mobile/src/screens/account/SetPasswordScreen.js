@@ -28,7 +28,7 @@ export function SetPasswordScreen({ navigation, route }) {
   });
 
   return (
-    <WelcomeScreen title="Choose your password" message="Use the code from your invitation or reset e-mail.">
+    <WelcomeScreen title="Choose your password" message="Use the code that we e-mailed you.">
       {source === 'reset' && (
         <Banner
           icon="mail"

@@ -1,8 +1,8 @@
 import { formatCount } from '@roadtill/core';
-import pLimit from 'p-limit';
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { HttpError } from '../../middlewares/HttpError.js';
 import { computeKeyedHash } from '../sessions/secretKeys.js';
+import { enqueuePasswordCheck } from './passwordCheckQueue.js';
 
 // Every key includes the e-mail as typed, whether or not it has an account. So a limit reveals no addresses, and
 // users who share an IP address do not lock each other out. Durations are in seconds.
@@ -11,9 +11,6 @@ const LIMIT_OPTIONS = {
   guessesByEmail: { points: 50, duration: 15 * 60 },
   resetMails: { points: 5, duration: 60 * 60 },
 };
-
-// scrypt shares libuv's four threads with compression, so a flood of sign-ins must not occupy them all.
-const limitConcurrency = pLimit(2);
 
 const limitersByDatabase = new WeakMap();
 
@@ -58,7 +55,7 @@ export async function resetGuessCounts({ database, config }, client) {
 
 /** Counts a password guess by `client`, `{ email, ip }`, then returns `checkGuess()`. Success resets the counts. */
 export function limitGuesses(dependencies, client, checkGuess) {
-  return limitConcurrency(async () => {
+  return enqueuePasswordCheck(client.ip, async () => {
     for (const [limitName, subject] of listGuessLimits(client)) await countAttempt(dependencies, limitName, subject);
     const result = await checkGuess();
     await resetGuessCounts(dependencies, client);
