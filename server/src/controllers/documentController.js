@@ -2,11 +2,7 @@ import { renderDocumentHtml, renderStatementHtml } from '@roadtill/core';
 import { readPrintableDocument } from '../services/documents/documents.js';
 import { parsePrintOptions } from '../services/documents/printOptions.js';
 import { readStatement } from '../services/documents/statements.js';
-
-function sendPdf(response, baseName, bytes) {
-  // `attachment` keeps only what follows the last path separator, and a number such as "INV/2027/1" has some.
-  response.attachment(`${baseName.replace(/[/\\]/g, '-')}.pdf`).send(bytes);
-}
+import { sendPdf } from '../services/pdf/sendPdf.js';
 
 export async function getStatement({ app, user, query }, response) {
   const { statement } = await readStatement(app.locals, user, query);

@@ -1,0 +1,85 @@
+import { negateDecimal, subtractDecimals, sumDecimals } from '@roadtill/core';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  Button,
+  ButtonRow,
+  Form,
+  FormError,
+  FormMoneyField,
+  joinDetails,
+  KeyValueRow,
+  Sheet,
+  useAppForm,
+} from '../../components/index.js';
+import { useFormatters } from '../../store/index.js';
+
+const sumAmounts = (amountsById) => sumDecimals(Object.values(amountsById).filter(Number.isFinite));
+
+function buildSchema(invoices, formatMoney) {
+  const entries = invoices.map(({ id, residual }) => [
+    id,
+    z
+      .number()
+      .max(residual, `Only ${formatMoney(residual)} is open.`)
+      .nullish(),
+  ]);
+  return z.object(Object.fromEntries(entries));
+}
+
+/** Lets the user split `amount` over the invoices of `plan`. `onApply` receives the amounts by invoice id, and their sum. */
+export function AllocationSheet({ amount, plan, onApply, onClose }) {
+  const { formatMoney, formatShortDate } = useFormatters();
+  const blankAmounts = Object.fromEntries(plan.invoices.map(({ id }) => [id, null]));
+  const plannedAmounts = Object.fromEntries(plan.allocations.map((item) => [item.invoiceId, item.amount]));
+  const form = useAppForm({
+    schema: buildSchema(plan.invoices, formatMoney),
+    defaultValues: { ...blankAmounts, ...plannedAmounts },
+    onSubmit(amountsById) {
+      const total = sumAmounts(amountsById);
+      if (amount > 0 && total > amount) throw new Error(`These add up to more than the ${formatMoney(amount)} paid.`);
+      onApply(amountsById, total);
+      onClose();
+    },
+  });
+  const typedTotal = sumAmounts(useWatch({ control: form.control }));
+
+  function describeRemainder() {
+    if (amount === 0) return { label: 'Payment', value: formatMoney(typedTotal) };
+    const remainder = subtractDecimals(amount, typedTotal);
+    return remainder < 0
+      ? { label: 'More than the payment', value: formatMoney(negateDecimal(remainder)), tone: 'danger' }
+      : { label: 'Stays on account', value: formatMoney(remainder) };
+  }
+
+  const footer = (
+    <Form form={form}>
+      <FormError />
+      <KeyValueRow {...describeRemainder()} />
+      <ButtonRow>
+        <Button kind="secondary" title="Clear all" onPress={() => form.reset(blankAmounts)} />
+        <Button title="Done" onPress={form.submit} />
+      </ButtonRow>
+    </Form>
+  );
+
+  return (
+    <Sheet
+      title="What it settles"
+      subtitle={amount > 0 ? `Split ${formatMoney(amount)} between invoices` : undefined}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Form form={form}>
+        {plan.invoices.map(({ id, number, residual, dueDate }) => (
+          <FormMoneyField
+            key={id}
+            name={id}
+            label={number}
+            hint={joinDetails(`${formatMoney(residual)} open`, `due ${formatShortDate(dueDate)}`)}
+          />
+        ))}
+      </Form>
+    </Sheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { Avatar, CustomerCard, CustomerPicker, joinDetails, Text, useFormField } from '../../components/index.js';
+import { useFormatters } from '../../store/index.js';
+
+/** The form's `customerId`. It opens its picker at once when no customer is chosen. */
+export function PayerField({ customer, isLocked, onChange }) {
+  const { formatMoney } = useFormatters();
+  const field = useFormField('customerId');
+  const [isPicking, setIsPicking] = useState(!customer);
+
+  const describeCustomer = ({ name, code, address, balance }) => ({
+    leading: <Avatar name={name} />,
+    title: name,
+    subtitle: joinDetails(code, address),
+    value: formatMoney(balance),
+    valueTone: balance > 0 ? undefined : 'secondary',
+  });
+
+  function selectCustomer({ id }) {
+    field.onChange(id);
+    onChange();
+  }
+
+  return (
+    <>
+      <CustomerCard customer={customer} onPress={isLocked ? undefined : () => setIsPicking(true)} />
+      {field.error && (
+        <Text variant="caption" tone="danger" role="alert">
+          {field.error}
+        </Text>
+      )}
+      <CustomerPicker
+        isOpen={isPicking}
+        title="Who is paying?"
+        describeRecord={describeCustomer}
+        onSelect={selectCustomer}
+        onClose={() => setIsPicking(false)}
+      />
+    </>
+  );
+}

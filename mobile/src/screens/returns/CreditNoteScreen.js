@@ -1,0 +1,64 @@
+import { Button, Columns, joinDetails, Screen, Section, Timeline } from '../../components/index.js';
+import { useName, useNameLookup, useScreenLink } from '../../hooks/index.js';
+import { useDocument, useFormatters } from '../../store/index.js';
+import { AllocationsSection } from '../documents/AllocationsSection.js';
+import { DocumentSummary } from '../documents/DocumentSummary.js';
+import { GoodsSection } from '../documents/GoodsSection.js';
+import { UnloadedDocumentScreen } from '../documents/UnloadedDocumentScreen.js';
+import { CreditNoteStatusPill } from './CreditNoteStatusPill.js';
+
+function CreditNoteDetail({ creditNote, records }) {
+  const linkTo = useScreenLink();
+  const getUserName = useNameLookup('users');
+  const warehouseName = useName('warehouses', creditNote.warehouseId);
+  const { formatDate, formatDateTime, formatMoney } = useFormatters();
+  const { id, invoiceId, repId, approvedBy, isOpening } = creditNote;
+
+  const rows = [
+    { label: 'Date', value: formatDate(creditNote.date) },
+    invoiceId && { label: 'Invoice', value: creditNote.invoiceNumber, onPress: linkTo('Invoice', { invoiceId }) },
+    { label: 'Reason', value: creditNote.reason },
+  ];
+  const events = [
+    approvedBy && {
+      icon: 'shield-checkmark',
+      title: approvedBy === repId ? 'Self-approved' : 'Approved with a Manager’s code',
+      subtitle: getUserName(approvedBy),
+    },
+    {
+      icon: 'return-down-back',
+      title: isOpening ? 'Brought forward' : `Returned to ${warehouseName}`,
+      subtitle: joinDetails(getUserName(repId), formatDateTime(creditNote.createdAt)),
+    },
+  ];
+  const openDocument = linkTo('Document', { collection: 'creditNotes', id });
+
+  return (
+    <Screen width="full" footer={<Button icon="share" title="Share credit note" onPress={openDocument} />}>
+      <Columns>
+        <>
+          <DocumentSummary
+            collection="creditNotes"
+            record={creditNote}
+            figure={{ label: 'Credit', value: formatMoney(creditNote.total) }}
+            status={<CreditNoteStatusPill creditNote={creditNote} />}
+            rows={rows}
+          />
+          {!isOpening && <GoodsSection title="Goods returned" document={creditNote} />}
+        </>
+        <>
+          <AllocationsSection source={creditNote} records={records} />
+          <Section title="History">
+            <Timeline events={events} />
+          </Section>
+        </>
+      </Columns>
+    </Screen>
+  );
+}
+
+export function CreditNoteScreen({ route }) {
+  const query = useDocument('creditNotes', route.params.creditNoteId);
+  if (!query.record) return <UnloadedDocumentScreen noun="credit note" query={query} />;
+  return <CreditNoteDetail creditNote={query.record} records={query.records} />;
+}
