@@ -1,0 +1,40 @@
+import { listReportMeasures } from '@roadtill/core';
+import { Card, Divider, KeyValueList, Row, Stat } from '../../components/index.js';
+import { useFormatters } from '../../store/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
+
+export function ReportTotals({ report, totals }) {
+  const styles = useStyles();
+  const { isWide } = useTheme();
+  const { formatMoney } = useFormatters();
+  const measures = listReportMeasures(report);
+  const toStat = ({ key, label }) => ({ label, value: formatMoney(totals[key]) });
+  const mainStat = toStat(measures.find(({ key }) => key === report.mainMeasure));
+  const otherStats = measures.filter(({ key }) => key !== report.mainMeasure).map(toStat);
+
+  if (!isWide) {
+    return (
+      <Card>
+        <Stat variant="figure" {...mainStat} />
+        <Divider />
+        <KeyValueList rows={otherStats} />
+      </Card>
+    );
+  }
+  return (
+    <Card style={styles.wideCard}>
+      <Row wrap align="flex-end" style={styles.stats}>
+        <Stat variant="figure" {...mainStat} style={styles.mainStat} />
+        {otherStats.map((stat) => (
+          <Stat key={stat.label} {...stat} />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  wideCard: { paddingHorizontal: 20 },
+  stats: { columnGap: 40, rowGap: 12 },
+  mainStat: { flexGrow: 1 },
+}));
