@@ -6,7 +6,12 @@ import { Sequelize } from 'sequelize';
 import { defineModels } from '../models/index.js';
 
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
-const CLIENT_OPTIONS = { application_name: 'roadtill', keepAlive: true, connectionTimeoutMillis: 10_000 };
+const CLIENT_OPTIONS = {
+  application_name: 'roadtill',
+  keepAlive: true,
+  keepAliveInitialDelayMillis: 30_000,
+  connectionTimeoutMillis: 10_000,
+};
 
 // JIT compilation costs more than it saves on short queries. The timeout frees the company lock of a frozen server.
 const SESSION_SETTINGS_SQL = "SET jit = off; SET idle_in_transaction_session_timeout = '2min'";

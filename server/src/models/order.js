@@ -29,11 +29,8 @@ export const model = {
   },
   sync: {
     serverOnlyFields: ['removedLines'],
-    // A union lets each branch use its own index, so the cost does not grow with the company's history.
-    workingSet: ({ isRecent }) => `id IN (
-      SELECT id FROM orders WHERE company_id = $companyId AND state IN ('draft', 'confirmed')
-      UNION SELECT id FROM orders WHERE company_id = $companyId AND ${isRecent('rep_id')}
-      UNION SELECT order_id FROM invoices WHERE company_id = $companyId AND ${isRecent('rep_id')})`,
+    workingSet: ({ isRecent }) => `state IN ('draft', 'confirmed') OR ${isRecent('rep_id')}
+      OR id IN (SELECT order_id FROM invoices WHERE company_id = $companyId AND ${isRecent('rep_id')})`,
     related: { invoices: 'id = $invoiceId' },
   },
 };
