@@ -21,7 +21,7 @@ export {
 } from './routeRecord.js';
 export { getRouteLengthMeters, shortenRoute } from './shortening/shortenRoute.js';
 export { summarizeVisit, VISITS_BY_ROUTE } from './summarizeVisit.js';
-export { FAR_FROM_PIN_METERS, SALE_OUTCOMES, VISIT_LIST } from './visitList.js';
+export { FAR_FROM_PIN_METERS, ROUTE_LIST, SALE_OUTCOMES, VISIT_LIST } from './lists.js';
 export { checkOutFieldsSchema, skipFieldsSchema } from './visitOperations.js';
 export { getVisitMinutes, isVisitUnderWay, OPEN_VISITS_BY_REP, VISIT_OUTCOME_LABELS } from './visitRecord.js';
 

@@ -1,4 +1,4 @@
-import { hasPin, isGeofenced } from '@roadtill/core';
+import { findGeofenceViolation, hasPin, isGeofenced } from '@roadtill/core';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useToast } from '../hooks/index.js';
 import { useCompany, useServices, useUser } from '../store/index.js';
@@ -9,19 +9,23 @@ import { getFreshFix } from './getFreshFix.js';
 const NO_FIX = {};
 
 /**
- * Applies the geofence to an order, payment or return for `customer`, which may still be undefined.
+ * Applies the geofence to an order, payment or return for `customer`, which may still be undefined. When a failed
+ * operation is being fixed, its `recordedPosition` stands if it is inside the geofence: the rep has driven on since.
  *
  * - `geofenceNotice` is the element that says why the user is blocked, or null.
  * - `isBlocked` is true until a fix inside the radius arrives, and again after a refusal at saving.
  * - `getVerifiedPosition()` takes a new fix. It resolves with `{ position }`, or with null when that fix is refused.
- *   `position` is undefined for a user whom the geofence does not bind.
+ *   A user whom the geofence does not bind is not located.
  */
-export function useGeofence(customer) {
+export function useGeofence(customer, recordedPosition) {
   const services = useServices();
   const toast = useToast();
   const company = useCompany();
   const user = useUser();
-  const isEnforced = Boolean(customer) && isGeofenced(company, user);
+  const isEnforced =
+    Boolean(customer) &&
+    isGeofenced(company, user) &&
+    findGeofenceViolation(company, customer, recordedPosition) !== null;
   // Without a pin there is nothing to measure from.
   const pinnedCustomerId = isEnforced && hasPin(customer) ? customer.id : null;
   const [latestCheck, setLatestCheck] = useState(null);
@@ -42,7 +46,7 @@ export function useGeofence(customer) {
   useEffect(restartCheck, [restartCheck]);
 
   async function getVerifiedPosition() {
-    if (!isEnforced) return { position: undefined };
+    if (!isEnforced) return { position: recordedPosition ?? undefined };
     const newFix = pinnedCustomerId ? await checkPosition() : NO_FIX;
     const newRefusal = findGeofenceRefusal(company, customer, newFix);
     if (!newRefusal) return { position: newFix.position };

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { hasPin, isGeofenced, LOCATION_NEEDED_MESSAGE } from '@roadtill/core';
 import { useDialogs, useToast } from '../../../hooks/index.js';
 import { FIX_FAILURE_MESSAGES, getFreshFix } from '../../../location/index.js';
@@ -10,6 +11,7 @@ import { useCurrentVisit } from './useCurrentVisit.js';
 const OPTIONAL_FIX_TIMEOUT_MS = 8000;
 
 export function useVisitActions() {
+  const navigation = useNavigation();
   const services = useServices();
   const client = useClient();
   const toast = useToast();
@@ -45,11 +47,17 @@ export function useVisitActions() {
     return true;
   }
 
+  async function checkInAndOpen(customer) {
+    // The user may have left this screen during the wait for a fix.
+    if ((await checkIn(customer)) && navigation.isFocused())
+      navigation.navigate('Customer', { customerId: customer.id });
+  }
+
   /** Returns a handler that opens the phone's maps app, or undefined when `customer` has no pin or address. */
   function getMapsLink(customer) {
     const { lat, lng, name, address } = customer;
     return hasPin(customer) || address ? () => services.links.openMaps({ lat, lng, label: name, address }) : undefined;
   }
 
-  return { currentVisit, checkIn, checkOut, skipStop, getMapsLink };
+  return { currentVisit, checkIn, checkInAndOpen, checkOut, skipStop, getMapsLink };
 }

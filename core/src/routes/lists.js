@@ -21,3 +21,10 @@ export const VISIT_LIST = defineList({
     noPosition: defineState('No GPS', ['position', '=', null], ['state', 'in', ['in_progress', 'completed']]),
   },
 });
+
+export const ROUTE_LIST = defineList({
+  collection: 'routes',
+  searchFields: [],
+  idFilters: { repId: ['repId'] },
+  sortFields: ['date'],
+});
