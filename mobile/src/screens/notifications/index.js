@@ -1,1 +1,5 @@
-export const notificationScreens = [];
+import { NotificationsScreen } from './NotificationsScreen.js';
+
+export const notificationScreens = [
+  { name: 'Notifications', component: NotificationsScreen, title: 'Notifications', path: 'notifications' },
+];

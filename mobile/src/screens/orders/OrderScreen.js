@@ -5,20 +5,19 @@ import {
   Card,
   Columns,
   CustomerCard,
-  ErrorState,
   FlagPills,
+  HeaderAction,
   InvoiceStatusPill,
   KeyValueList,
   ListCard,
   ListRow,
-  MissingRecordScreen,
   Row,
   Screen,
   Section,
-  SkeletonList,
 } from '../../components/index.js';
 import { useName, useScreenLink } from '../../hooks/index.js';
 import { useDocument, useDocumentSyncState, useFormatters } from '../../store/index.js';
+import { UnloadedDocumentScreen } from '../documents/UnloadedDocumentScreen.js';
 import { describeTotals } from './describeTotals.js';
 import { OrderLines } from './detail/OrderLines.js';
 import { OrderTimeline } from './detail/OrderTimeline.js';
@@ -76,6 +75,7 @@ function OrderDetail({ order, records }) {
   const invoice = order.invoiceId ? records.get('invoices', order.invoiceId) : undefined;
   const isInvoiceQueued = useIsInvoiceQueued(order);
   const { mainAction, actions } = useOrderActions({ order, invoice, isInvoiceQueued });
+  const logCase = linkTo('CaseEditor', { customerId: order.customerId, orderId: order.id });
   const details = [
     { label: 'Sold by', value: useName('users', order.repId) },
     { label: 'From', value: useName('warehouses', order.warehouseId) },
@@ -83,7 +83,12 @@ function OrderDetail({ order, records }) {
   ];
 
   return (
-    <Screen title={order.number} width="full" footer={mainAction && <Button {...mainAction} />}>
+    <Screen
+      title={order.number}
+      width="full"
+      actions={logCase && <HeaderAction icon="chatbubble-ellipses" title="Log case" onPress={logCase} />}
+      footer={mainAction && <Button {...mainAction} />}
+    >
       <SyncBanner order={order} isInvoiceQueued={isInvoiceQueued} />
       <Columns>
         <>
@@ -119,19 +124,7 @@ function OrderDetail({ order, records }) {
 }
 
 export function OrderScreen({ route }) {
-  const { record: order, records, isLoading, error, refetch } = useDocument('orders', route.params.orderId);
-  if (order) return <OrderDetail order={order} records={records} />;
-  if (isLoading)
-    return (
-      <Screen>
-        <SkeletonList />
-      </Screen>
-    );
-  if (error && error.status !== 404)
-    return (
-      <Screen>
-        <ErrorState error={error} onRetry={refetch} />
-      </Screen>
-    );
-  return <MissingRecordScreen noun="order" />;
+  const query = useDocument('orders', route.params.orderId);
+  if (!query.record) return <UnloadedDocumentScreen noun="order" query={query} />;
+  return <OrderDetail order={query.record} records={query.records} />;
 }
