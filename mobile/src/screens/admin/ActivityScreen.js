@@ -1,59 +1,28 @@
 import { ACTIVITY_CATEGORIES } from '@roadtill/core';
-import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { DataList, EmptyState, FilterBar, joinDetails, Row, Screen, Stack, Text } from '../../components/index.js';
+import { DataList, EmptyState, FilterBar, Screen } from '../../components/index.js';
 import { useNameLookup } from '../../hooks/index.js';
-import { useClient, useFormatters } from '../../store/index.js';
-import { createStyles } from '../../theme/index.js';
+import { useFormatters } from '../../store/index.js';
+import { ActivityRow, ActivityText } from './ActivityRow.js';
 import { listOptions } from './labels.js';
-
-function useActivityQuery(category) {
-  const client = useClient();
-  const [locale] = new Intl.NumberFormat().resolvedOptions().locale.split('-u-');
-  return useInfiniteQuery({
-    queryKey: ['/activity', category],
-    queryFn: ({ pageParam }) => client.api.get('/activity', { category, locale, page: pageParam }),
-    initialPageParam: null,
-    getNextPageParam: ({ nextPage }) => nextPage,
-  });
-}
-
-function ActivityText({ entry: { title, details } }) {
-  return (
-    <Stack gap={2} flex={1}>
-      <Text variant="label">{title}</Text>
-      {details.length > 0 && <Text variant="caption">{joinDetails(...details)}</Text>}
-    </Stack>
-  );
-}
+import { useActivityQuery } from './useActivityQuery.js';
 
 export function ActivityScreen() {
-  const styles = useStyles();
   const [category, setCategory] = useState('all');
   const query = useActivityQuery(category);
   const { formatDateTime, formatMoney } = useFormatters();
   const getUserName = useNameLookup('users');
   const formatEntryAmount = ({ amount }) => (amount === null ? '' : formatMoney(amount));
 
-  const renderRow = (entry) => (
-    <Stack gap={2} style={styles.row}>
-      <Row align="flex-start">
-        <ActivityText entry={entry} />
-        <Text variant="amount">{formatEntryAmount(entry)}</Text>
-      </Row>
-      <Text variant="caption">{joinDetails(getUserName(entry.userId), formatDateTime(entry.recordedAt))}</Text>
-    </Stack>
-  );
-
   return (
     <Screen scroll={false}>
       <DataList
-        data={query.data?.pages.flatMap(({ entries }) => entries)}
+        data={query.data}
         filterKey={category}
         toolbar={
           <FilterBar pills={{ options: listOptions(ACTIVITY_CATEGORIES), value: category, onChange: setCategory }} />
         }
-        renderRow={renderRow}
+        renderRow={(entry) => <ActivityRow entry={entry} />}
         columns={[
           { title: 'When', width: 200, render: ({ recordedAt }) => formatDateTime(recordedAt) },
           { title: 'Who', render: ({ userId }) => getUserName(userId) },
@@ -72,5 +41,3 @@ export function ActivityScreen() {
     </Screen>
   );
 }
-
-const useStyles = createStyles(() => ({ row: { paddingHorizontal: 16, paddingVertical: 11 } }));

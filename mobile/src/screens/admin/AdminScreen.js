@@ -1,6 +1,7 @@
 import { FEATURES, formatCount, ROLES } from '@roadtill/core';
-import { Columns, joinDetails, ListCard, ListRow, Screen } from '../../components/index.js';
+import { Columns, joinDetails, ListCard, ListRow, Screen, Section } from '../../components/index.js';
 import { useCompany, useFormatters, useRecords } from '../../store/index.js';
+import { LatestChanges } from './LatestChanges.js';
 import { SetupChecklist } from './SetupChecklist.js';
 
 export function AdminScreen({ navigation }) {
@@ -17,49 +18,56 @@ export function AdminScreen({ navigation }) {
   );
 
   return (
-    <Screen width={company.hasInvoices ? 'form' : 'full'}>
+    <Screen width="full">
       <Columns>
         {!company.hasInvoices && <SetupChecklist />}
         <>
-          <ListCard>
-            {renderRow('Users', 'people', 'Users', `${activeUserCount} active`)}
-            {renderRow(
-              'Features',
-              'toggle',
-              'Feature access',
-              restrictedCount > 0
-                ? `${formatCount(restrictedCount, 'feature')} restricted`
-                : 'Everything is on for every role',
-            )}
-          </ListCard>
-          <ListCard>
-            {renderRow(
-              'Warehouses',
-              'cube',
-              'Warehouses',
-              joinDetails(formatCount(vanCount, 'van'), `${warehouses.length - vanCount} main`),
-            )}
-            {renderRow(
-              'Journals',
-              'cash',
-              'Journals',
-              joinDetails(`${cashCount} cash`, `${journals.length - cashCount} bank`),
-            )}
-          </ListCard>
-          <ListCard>
-            {renderRow(
-              'Settings',
-              'options',
-              'Settings',
-              joinDetails(
-                company.currency,
-                `Tax ${formatPercent(company.taxRate)}`,
-                `Geofence ${company.geofenceEnabled ? 'on' : 'off'}`,
-              ),
-            )}
-            {renderRow('Activity', 'time', 'Activity log', 'Who changed what, and when')}
-          </ListCard>
+          <Section title="People">
+            <ListCard>
+              {renderRow('Users', 'people', 'Users', `${activeUserCount} active`)}
+              {renderRow(
+                'Features',
+                'toggle',
+                'Feature access',
+                restrictedCount > 0
+                  ? `${formatCount(restrictedCount, 'feature')} restricted`
+                  : 'Everything is on for every role',
+              )}
+            </ListCard>
+          </Section>
+          <Section title="Stock and money">
+            <ListCard>
+              {renderRow(
+                'Warehouses',
+                'cube',
+                'Warehouses',
+                joinDetails(formatCount(vanCount, 'van'), `${warehouses.length - vanCount} main`),
+              )}
+              {renderRow(
+                'Journals',
+                'cash',
+                'Journals',
+                joinDetails(`${cashCount} cash`, `${journals.length - cashCount} bank`),
+              )}
+            </ListCard>
+          </Section>
+          <Section title="Company">
+            <ListCard>
+              {renderRow(
+                'Settings',
+                'options',
+                'Settings',
+                joinDetails(
+                  company.currency,
+                  `Tax ${formatPercent(company.taxRate)}`,
+                  `Geofence ${company.geofenceEnabled ? 'on' : 'off'}`,
+                ),
+              )}
+              {renderRow('Activity', 'time', 'Activity log', 'Who changed what, and when')}
+            </ListCard>
+          </Section>
         </>
+        {company.hasInvoices && <LatestChanges />}
       </Columns>
     </Screen>
   );
