@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useNavigationState } from '@react-navigation/native';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/index.js';
 import { useAllowedScreens } from '../hooks/index.js';
 import { useTheme } from '../theme/index.js';
@@ -11,11 +11,11 @@ import { useMenu } from './useMenu.js';
 
 const Tabs = createBottomTabNavigator();
 
-/** Keeps an unselected tab mounted but out of the keyboard's focus order. */
+/** A phone detaches an unselected tab. In a browser it has to be hidden, or the Tab key would still reach it. */
 function TabScene({ routeKey, children }) {
   const isSelected = useNavigationState((state) => state.routes[state.index].key === routeKey);
   return (
-    <View style={isSelected ? styles.selected : styles.unselected}>
+    <View style={isSelected || Platform.OS !== 'web' ? styles.visible : styles.hidden}>
       <ErrorBoundary>{children}</ErrorBoundary>
     </View>
   );
@@ -45,6 +45,6 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
-  selected: { flex: 1 },
-  unselected: { display: 'none' },
+  visible: { flex: 1 },
+  hidden: { display: 'none' },
 });

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { Children, useEffect, useRef } from 'react';
+import { Children } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Touchable } from '../base/Touchable.js';
@@ -8,12 +7,9 @@ import { ErrorState } from '../feedback/ErrorState.js';
 import { getErrorMessage } from '../feedback/getErrorMessage.js';
 import { SkeletonList } from '../feedback/Skeleton.js';
 import { Divider } from '../layout/Card.js';
+import { StackedRowsContext } from './ListRow.js';
 import { TableHead, TableRow } from './Table.js';
-
-// FlashList would otherwise hold the scroll position on a row, hiding rows inserted above it.
-const NO_SCROLL_ANCHOR = { disabled: true };
-
-const getId = (item) => item.id;
+import { ScreenVirtualList } from './VirtualList.js';
 
 /**
  * A virtualized list that fills a `<Screen scroll={false}>`: `renderRow` in a card on a phone, and a table of
@@ -28,7 +24,7 @@ export function DataList({
   renderRow,
   columns,
   onRowPress,
-  keyExtractor = getId,
+  keyExtractor,
   toolbar,
   header,
   footer,
@@ -42,17 +38,16 @@ export function DataList({
 }) {
   const styles = useStyles();
   const { colors, isWide } = useTheme();
-  const listRef = useRef(null);
   const tableColumns = isWide ? columns?.filter(Boolean) : undefined;
   const hasRows = data.length > 0;
 
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
-
   function renderItem({ item, index }) {
     const isTop = index === 0 && !tableColumns;
-    const row = tableColumns ? <TableRow columns={tableColumns} item={item} /> : renderRow(item, index);
+    const row = tableColumns ? (
+      <TableRow columns={tableColumns} item={item} />
+    ) : (
+      <StackedRowsContext value>{renderRow(item, index)}</StackedRowsContext>
+    );
     return (
       <View style={[styles.segment, isTop && styles.topSegment, index === data.length - 1 && styles.bottomSegment]}>
         {!isTop && <Divider isInset={!tableColumns} />}
@@ -75,13 +70,15 @@ export function DataList({
   return (
     <View style={styles.container}>
       {toolbar && !isWide ? <View style={styles.fixedToolbar}>{toolbar}</View> : null}
-      <FlashList
-        ref={listRef}
+      <ScreenVirtualList
+        filterKey={filterKey}
+        // Without pressable rows, the list itself has to take keyboard focus to be scrolled.
+        tabIndex={onRowPress ? undefined : 0}
+
         data={data}
         renderItem={renderItem}
         keyExtractor={keyExtractor}
-        maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
-        keyboardShouldPersistTaps="handled"
+
         onEndReached={onLoadMore && !isLoadingMore && !error ? () => onLoadMore() : undefined}
         contentContainerStyle={styles.content}
         ListHeaderComponent={

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Icon } from '../base/Icon.js';
@@ -9,6 +10,9 @@ const MAX_INLINE_LENGTH = 20;
 // A longer value would leave no room for the title, so it gets a line of its own.
 const MAX_VALUE_LENGTH = 15;
 const MAX_NARROW_VALUE_LENGTH = 12;
+
+/** True in a list whose rows all put the status under the value on a phone, whatever their length. */
+export const StackedRowsContext = createContext(false);
 
 /**
  * One row of a ListCard or DataList.
@@ -36,7 +40,9 @@ export function ListRow({
   const styles = useStyles();
   const { isNarrow, isWide } = useTheme();
   const hasValue = value !== undefined && value !== null;
-  const isStacked = !isWide && (isNarrow || Boolean(leading) || `${title}${value}`.length > MAX_INLINE_LENGTH);
+  const isInStackedList = useContext(StackedRowsContext);
+  const isCrowded = isNarrow || Boolean(leading) || `${title}${value}`.length > MAX_INLINE_LENGTH;
+  const isStacked = !isWide && (isInStackedList || isCrowded);
   const isValueBelow = !isWide && String(value).length > (isNarrow ? MAX_NARROW_VALUE_LENGTH : MAX_VALUE_LENGTH);
   const mainStyle = [styles.main, trailing && styles.mainBeforeControl];
 

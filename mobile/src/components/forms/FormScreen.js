@@ -11,10 +11,18 @@ import { Form, FormError } from './Form.js';
  * @param {ReactNode} [props.summary] Shown in the footer above the buttons.
  * @param {object} [props.secondaryAction] Button props. Its `onPress` may leave the screen without the question.
  */
-export function FormScreen({ form, submitTitle = 'Save', summary, secondaryAction, children, ...screenProps }) {
+export function FormScreen({
+  form,
+  submitTitle = 'Save',
+  isSubmitDisabled = false,
+  summary,
+  secondaryAction,
+  children,
+  ...screenProps
+}) {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const runUnguarded = useLeaveGuard(isDirty);
-  const submit = () => runUnguarded(form.submit);
+  const submit = () => !isSubmitDisabled && runUnguarded(form.submit);
 
   const footer = (
     <>
@@ -24,7 +32,7 @@ export function FormScreen({ form, submitTitle = 'Save', summary, secondaryActio
         {secondaryAction && (
           <Button kind="secondary" {...secondaryAction} onPress={() => runUnguarded(secondaryAction.onPress)} />
         )}
-        <Button title={submitTitle} isBusy={isSubmitting} onPress={submit} />
+        <Button title={submitTitle} isBusy={isSubmitting} disabled={isSubmitDisabled} onPress={submit} />
       </ButtonRow>
     </>
   );

@@ -1,20 +1,14 @@
-import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSearch } from '../../hooks/index.js';
 import { useTheme } from '../../theme/index.js';
+import { VirtualList } from '../data/VirtualList.js';
 import { EmptyState } from '../feedback/EmptyState.js';
 import { SearchField } from '../inputs/SearchField.js';
 
 /** The body of a `<Sheet scroll={false}>`: a search field over a virtualized list. Enter picks a single match. */
-export function SearchList({ items, search, placeholder, renderRow, keyExtractor = (item) => item.id, onPick, empty }) {
+export function SearchList({ items, search, placeholder, renderRow, keyExtractor, onPick, empty }) {
   const { isWide } = useTheme();
-  const listRef = useRef(null);
   const { query, setQuery, results } = useSearch(items, search);
-  useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [query]);
-
   const noMatches = (
     <EmptyState icon="search" tone="neutral" title="Nothing matches" message="Check the spelling, or type less." />
   );
@@ -29,13 +23,12 @@ export function SearchList({ items, search, placeholder, renderRow, keyExtractor
           onSubmitEditing={() => results.length === 1 && onPick(results[0])}
         />
       </View>
-      <FlashList
-        ref={listRef}
+      <VirtualList
+        filterKey={query}
         data={results}
         renderItem={({ item }) => renderRow(item)}
         keyExtractor={keyExtractor}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
+
         ListEmptyComponent={items.length === 0 ? empty : noMatches}
       />
     </>

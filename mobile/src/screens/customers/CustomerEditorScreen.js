@@ -11,8 +11,8 @@ import {
   useAppForm,
 } from '../../components/index.js';
 import { useRecordEditor, useToast } from '../../hooks/index.js';
+import { PinField } from '../../maps/index.js';
 import { useCompany, useFormatters, useRecords, useSyncStatus, useUser } from '../../store/index.js';
-import { PinFields } from './PinFields.js';
 import { suggestCustomerCode } from './suggestCustomerCode.js';
 
 const LOCKED_HINT = 'Set by a Manager.';
@@ -101,7 +101,7 @@ export function CustomerEditorScreen({ navigation, route }) {
           {...getLockProps('termsDays')}
         />
       </FieldRow>
-      <PinFields {...getLockProps('lat')} />
+      <PinField {...getLockProps('lat')} />
     </FormScreen>
   );
 }

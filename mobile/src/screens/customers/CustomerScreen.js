@@ -1,8 +1,16 @@
-import { compareDocumentsByAge, OPEN_INVOICES_BY_CUSTOMER } from '@roadtill/core';
+import {
+  canVisitCustomers,
+  compareDocumentsByAge,
+  hasPin,
+  isGeofenced,
+  OPEN_INVOICES_BY_CUSTOMER,
+} from '@roadtill/core';
 import { useMemo } from 'react';
 import { ActionTiles, Columns, HeaderAction, MissingRecordScreen, Screen } from '../../components/index.js';
 import { useScreenLink } from '../../hooks/index.js';
-import { useIndexedRecords, useRecord } from '../../store/index.js';
+import { PinRequestNotice } from '../../location/index.js';
+import { useCompany, useIndexedRecords, useRecord, useUser } from '../../store/index.js';
+import { VisitFooter } from '../routes/visit/VisitFooter.js';
 import { AccountCard } from './AccountCard.js';
 import { AccountCreditBanner } from './AccountCreditBanner.js';
 import { CasesSection } from './CasesSection.js';
@@ -20,6 +28,8 @@ const ACTIONS = [
 export function CustomerScreen({ route }) {
   const { customerId } = route.params;
   const linkTo = useScreenLink();
+  const user = useUser();
+  const company = useCompany();
   const customer = useRecord('customers', customerId);
   const unsortedInvoices = useIndexedRecords(OPEN_INVOICES_BY_CUSTOMER, customerId);
   const openInvoices = useMemo(() => [...unsortedInvoices].sort(compareDocumentsByAge), [unsortedInvoices]);
@@ -31,11 +41,13 @@ export function CustomerScreen({ route }) {
   return (
     <Screen
       width="full"
+      footer={canVisitCustomers(company, user) && <VisitFooter customer={customer} />}
       actions={editCustomer && <HeaderAction icon="create" title="Edit customer" onPress={editCustomer} />}
     >
       <Columns>
         <>
           <AccountCard customer={customer} openInvoices={openInvoices} />
+          {isGeofenced(company, user) && !hasPin(customer) && <PinRequestNotice customer={customer} />}
           <ActionTiles actions={actions.filter(({ onPress }) => onPress)} />
           <AccountCreditBanner customer={customer} openInvoices={openInvoices} />
           <OpenInvoicesSection invoices={openInvoices} />

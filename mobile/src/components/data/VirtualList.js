@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import { Activity, memo, useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+
+// FlashList would otherwise hold the scroll position on a row, hiding rows inserted above it.
+const NO_SCROLL_ANCHOR = { disabled: true };
+
+const getId = (item) => item.id;
+
+/** A FlashList with the app's defaults. It scrolls to the top when `filterKey` changes. */
+export function VirtualList({ filterKey, keyExtractor = getId, ...listProps }) {
+  const listRef = useRef(null);
+  const previousFilterKeyRef = useRef(filterKey);
+
+  useEffect(() => {
+    if (previousFilterKeyRef.current === filterKey) return;
+    previousFilterKeyRef.current = filterKey;
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterKey]);
+
+  return (
+    <FlashList
+      ref={listRef}
+      keyExtractor={keyExtractor}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      keyboardShouldPersistTaps="handled"
+      {...listProps}
+    />
+  );
+}
+
+const FreezableList = memo(
+  ({ listProps }) => <VirtualList {...listProps} />,
+  (_previousProps, nextProps) => nextProps.isFrozen,
+);
+
+/**
+ * A VirtualList for a screen. In a browser a covered screen has no layout, so FlashList would measure every row as
+ * 0 high and render all of them. While it is covered, the list neither measures nor re-renders.
+ */
+export function ScreenVirtualList(listProps) {
+  const hasLayout = useIsFocused() || Platform.OS !== 'web';
+  return (
+    <Activity mode={hasLayout ? 'visible' : 'hidden'}>
+      <FreezableList isFrozen={!hasLayout} listProps={listProps} />
+    </Activity>
+  );
+}
