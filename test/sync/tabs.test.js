@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
+import { BEHAVIORS } from '../support/MemoryServer.js';
 import { SyncFixture } from '../support/SyncFixture.js';
 import { waitUntil } from '../support/waitUntil.js';
 
@@ -48,6 +49,21 @@ describe('two tabs', () => {
     await otherTab.client.commit(fixture.buildSale(3));
     await fixture.restart();
     assert.equal(fixture.visibleStock, 12);
+  });
+
+  it('keep a sale that is saved during a pull while the cache disappears', async (context) => {
+    const fixture = await SyncFixture.start(context);
+    const { storage } = fixture.device;
+    fixture.server.setPathBehavior('/sync/pull', async (_request, respond) => {
+      fixture.server.behavior = BEHAVIORS.normal;
+      await fixture.client.commit(fixture.buildSale(5));
+      // Signing out in another tab does this before its message arrives.
+      await storage.remove(storage.findKeys(/\/cache\//));
+      return respond();
+    });
+    await fixture.client.syncNow();
+    await fixture.client.syncNow();
+    assert.equal(fixture.company.customer.balance, 45);
   });
 
   it('sign out together', async (context) => {

@@ -26,7 +26,7 @@ export function FirstDownloadScreen() {
         <Stack gap={8}>
           <ProgressBar value={Math.max(progress, MIN_SHOWN_PROGRESS)} label="Download progress" />
           <Text variant="caption" align="center">
-            {formatPercent(Number(progress.toFixed(2)))} done
+            {progress > 0 ? `${formatPercent(Number(progress.toFixed(2)))} done` : 'Starting…'}
           </Text>
         </Stack>
         <SyncProblemBanner offlineMessage="The download carries on when you’re back online." />

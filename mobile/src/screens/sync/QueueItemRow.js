@@ -3,11 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import { Avatar, ListRow, Text } from '../../components/index.js';
 import { useCanOpen } from '../../hooks/index.js';
 import { useRecord } from '../../store/index.js';
+import { useTheme } from '../../theme/index.js';
 import { getDocumentKind } from './documentKinds.js';
 import { useQueueItemText } from './useQueueItemText.js';
 
 /** One document of the queue. Pressing it opens the document. */
 export function QueueItemRow({ item }) {
+  const { isNarrow } = useTheme();
   const navigation = useNavigation();
   const { title, reference, amount } = useQueueItemText(item);
   const { icon, screen, idParam } = getDocumentKind(item);
@@ -17,7 +19,7 @@ export function QueueItemRow({ item }) {
   const waitingTone = item.waitsFor ? 'attention' : 'success';
   return (
     <ListRow
-      leading={<Avatar icon={icon} tone={hasFailed ? 'danger' : waitingTone} />}
+      leading={isNarrow ? null : <Avatar icon={icon} tone={hasFailed ? 'danger' : waitingTone} />}
       title={title}
       subtitle={reference}
       value={amount}
@@ -25,7 +27,7 @@ export function QueueItemRow({ item }) {
     >
       {item.waitsFor && !hasFailed ? (
         <Text variant="caption" tone="attention">
-          Goes once its {COLLECTIONS[item.waitsFor.collection].label} is accepted
+          Waits for its {COLLECTIONS[item.waitsFor.collection].label}
         </Text>
       ) : null}
     </ListRow>

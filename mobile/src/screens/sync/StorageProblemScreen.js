@@ -7,12 +7,7 @@ export function StorageProblemScreen() {
   const { error, userId } = useSessionState();
   return (
     <Screen width="narrow" hasHeader={false}>
-      <EmptyState
-        icon="warning"
-        tone="danger"
-        title="Roadtill can’t open your saved work"
-        message={getErrorMessage(error)}
-      />
+      <EmptyState icon="warning" tone="danger" title="Roadtill can’t start" message={getErrorMessage(error)} />
       <Banner
         tone="attention"
         title="Don’t uninstall Roadtill or clear its data"

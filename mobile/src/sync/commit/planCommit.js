@@ -45,7 +45,7 @@ function applyStep(replica, step, { records, issuer, commitId }) {
   const references = recorder.listReferences();
   return {
     entry: { operation, commitId, status: 'pending', wasSent, isShared, ownsNumber, summary, references },
-    outcome,
+    outcome: { ...outcome, operation },
   };
 }
 

@@ -57,6 +57,7 @@ export function planDiscard(replica, queueItem) {
   return findDiscardableEntries(replica.queue.listEntries(), failedEntries, replica.cache.records);
 }
 
+/** Resolves with the operations that were removed. */
 export function discardItem(replica, queueItem) {
   return replica.transact(async () => {
     const entries = planDiscard(replica, queueItem);
@@ -67,6 +68,7 @@ export function discardItem(replica, queueItem) {
       );
     }
     await replica.appendEvent({ type: 'discard', ids: entries.map(getEntryId) });
+    return entries.map(({ operation }) => operation);
   });
 }
 

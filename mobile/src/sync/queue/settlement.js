@@ -4,6 +4,7 @@ import { findHeldEntries } from './heldEntries.js';
 
 /** Tells whether the cache already holds the effects of `entry`, so that replaying it would count them twice. */
 export function isEntryCached(entry, queue, cache) {
+  if (!cache.isUsable) return false;
   if (cache.epoch !== queue.epoch) return entry.cachedEpoch === cache.epoch;
   return entry.status === 'applied' && !isSignatureEntry(entry) && entry.appliedAt <= cache.timestamp;
 }
@@ -55,9 +56,9 @@ export function findSettledIds(queue, cache) {
   for (const entry of entries) {
     const id = getEntryId(entry);
     const item = reviewedEntries.get(entry);
-    const isUploaded = isSignatureEntry(entry) && entry.status === 'applied';
+    const isPulled = entry.status === 'applied' && (isSignatureEntry(entry) || isEntryCached(entry, queue, cache));
     const wasPostedByManager = item?.state === 'posted' && item.operations.some((operation) => operation.id === id);
-    if (isUploaded || wasPostedByManager || isEntryCached(entry, queue, cache)) postedIds.push(id);
+    if (isPulled || wasPostedByManager) postedIds.push(id);
     else if (item || (entry.status === 'failed' && isSilentEntry(entry))) droppedIds.push(id);
   }
   return { postedIds, droppedIds };
