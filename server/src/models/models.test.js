@@ -47,6 +47,9 @@ function buildSampleCompany() {
   apply('stock.transfer', { warehouseId, toWarehouseId, lines: [{ productId, qty: 1 }] });
   apply('stock.count', { warehouseId, lines: [{ productId, qty: 0 }] });
   company.submit(company.repId, 'payment.record', company.buildPayment(5, { journalId: randomUUID() }));
+  apply('case.update', { id: apply('case.open', { customerId, subject: UNUSUAL_TEXT }), status: 'in_progress' });
+  apply('route.publish', { repId: company.repId, date: company.timestamp.slice(0, 10), customerIds: [customerId] });
+  apply('visit.checkOut', { id: apply('visit.checkIn', { customerId, position: { lat: 1.5, lng: 2 } }) });
   const times = { createdAt: company.timestamp, expiresAt: company.timestamp };
   company.addVerifiedOtpRequest({
     action: 'orderCancel',
