@@ -30,14 +30,14 @@ const AXES_BY_MARK = { lat: 'lat', n: 'lat', s: 'lat', lon: 'lng', lng: 'lng', e
 function normalizeSymbols(text) {
   return normalizeDigits(text)
     .toLowerCase()
-    .replace(/[\u200e\u200f\u061c()[\]]/g, '')
+    .replace(/[\u200e\u200f\u061c]/g, '')
     .replace(/\u066b/g, '.')
     .replace(/\u060c|%2c/g, ',')
     .replace(/[−–]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’]/g, "'")
     .replace(/[″”]|''/g, '"')
-    .replace(/(?:\s|%20)+/g, ' ')
+    .replace(/(?:[\s()[\]]|%20)+/g, ' ')
     .trim();
 }
 

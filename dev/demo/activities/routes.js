@@ -25,6 +25,15 @@ function publishMissingRoutes(day, date) {
   }
 }
 
+function readRouteNotifications(day, rep) {
+  const isUnread = ({ userId, kind, readAt }) => userId === rep.id && kind === 'route' && !readAt;
+  const ids = day.records
+    .list('notifications')
+    .filter(isUnread)
+    .map(({ id }) => id);
+  if (ids.length > 0) day.submit(rep, [['notification.read', { ids }]]);
+}
+
 function choosePosition(random, shop) {
   if (random.nextBoolean(3)) return undefined;
   const offsetDegrees = random.nextBoolean(3) ? 0.005 : random.nextInteger(0, 30) / 100_000;
@@ -79,6 +88,7 @@ export function scheduleEvents(day) {
     for (let offset = 0; offset < PLANNED_DAYS; offset++) publishMissingRoutes(day, addDaysToDate(day.date, offset));
   });
   for (const round of day.rounds) {
+    day.schedule(toMinuteOfDay('06:00'), () => readRouteNotifications(day, round.rep));
     for (const stop of round.stops) scheduleVisit(day, round.rep, stop);
     scheduleException(day, round);
   }

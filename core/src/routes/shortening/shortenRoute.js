@@ -3,10 +3,10 @@ import { MIN_GAIN_METERS } from './LocalSearch.js';
 import { optimizePath } from './optimizePath.js';
 
 // The work is a count and not a deadline, so a slow device gives the same answer as a fast one.
-const ITERATIONS_PER_LOCATION = 30;
-const MAX_ITERATIONS = 6000;
+const ITERATIONS_PER_LOCATION = 10;
+const MAX_ITERATIONS = 2000;
 // A longer route is optimized in sections of this size, which keeps time and memory linear.
-const MAX_SECTION_SIZE = 400;
+const MAX_SECTION_SIZE = 250;
 
 /** Returns the straight-line length through the `stops` that have a pin. */
 export function getRouteLengthMeters(stops, { roundTrip = false } = {}) {

@@ -21,6 +21,7 @@ export function DateStepper({ value, onChange, unit, format }) {
   return (
     <Row gap={4}>
       <IconButton icon="chevron-back" size={20} label={`Previous ${unit}`} onPress={() => step(-1)} />
+      <IconButton icon="chevron-forward" size={20} label={`Next ${unit}`} onPress={() => step(1)} />
       <DateField
         label="Date"
         isLabelHidden
@@ -30,12 +31,11 @@ export function DateStepper({ value, onChange, unit, format }) {
         format={format}
         style={styles.field}
       />
-      <IconButton icon="chevron-forward" size={20} label={`Next ${unit}`} onPress={() => step(1)} />
-      <LinkButton title="Today" disabled={value === today} onPress={() => onChange(today)} />
+      {value !== today && <LinkButton title="Today" onPress={() => onChange(today)} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { flex: 1, maxWidth: 240 },
+  field: { flex: 1, maxWidth: 280 },
 });

@@ -15,7 +15,7 @@ import {
 } from '../../components/index.js';
 import { useDialogs, useNameLookup } from '../../hooks/index.js';
 import { usePosition } from '../../location/index.js';
-import { useFormatters, useRecord, useToday, useUser } from '../../store/index.js';
+import { useDocument, useFormatters, useToday, useUser } from '../../store/index.js';
 import { DateStepper, useDateParam } from './DateStepper.js';
 import { HandOverSheet } from './HandOverSheet.js';
 import { RouteOverview } from './RouteOverview.js';
@@ -24,6 +24,7 @@ import { StopButtons } from './StopButtons.js';
 import { StopMenu } from './StopMenu.js';
 import { StopRow } from './StopRow.js';
 import { UnplannedVisitButton } from './UnplannedVisitButton.js';
+import { useReps } from './useReps.js';
 import { useRouteStops } from './useRouteStops.js';
 
 function HandOverBanner({ handedOver }) {
@@ -47,7 +48,7 @@ function ManagerButtons({ route, onEdit }) {
           onPress={() => showDialog(HandOverSheet, { route })}
         />
       )}
-      <Button title="Edit route" onPress={onEdit} />
+      <Button title="Edit route" disabled={!onEdit} onPress={onEdit} />
     </ButtonRow>
   );
 }
@@ -58,14 +59,16 @@ export function RouteScreen({ navigation, route: { params } }) {
   const today = useToday();
   const { formatWeekdayDate } = useFormatters();
   const getUserName = useNameLookup('users');
-  const linkedRoute = useRecord('routes', params?.routeId);
+  const linkedRoute = useDocument('routes', params?.routeId).record;
   const [dateParam, setDateParam] = useDateParam();
   const date = linkedRoute?.date ?? dateParam;
   const repId = (isManager(user) && (linkedRoute?.repId ?? params?.repId)) || user.id;
   const { route, stops, isLoading, error, refetch } = useRouteStops(repId, date);
   const isDriving = canDriveRoute(user) && date === today;
   const { position, locate } = usePosition({ isEnabled: isDriving });
-  const planRoute = isManager(user) && date >= today && (() => navigation.navigate('RoutePlanner', { repId, date }));
+  const canChangeRoute = isManager(user) && date >= today;
+  const isRepActive = useReps().some(({ id }) => id === repId);
+  const planRoute = canChangeRoute && isRepActive && (() => navigation.navigate('RoutePlanner', { repId, date }));
 
   function changeDate(newDate) {
     if (linkedRoute) navigation.setParams({ routeId: undefined, repId });
@@ -119,7 +122,7 @@ export function RouteScreen({ navigation, route: { params } }) {
         </>
       );
     }
-    return planRoute && stops.length > 0 && <ManagerButtons route={route} onEdit={planRoute} />;
+    return canChangeRoute && stops.length > 0 && <ManagerButtons route={route} onEdit={planRoute} />;
   }
 
   return (

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Columns, EmptyState, HeaderAction, Screen, Section, SkeletonList } from '../../components/index.js';
 import { useScreenLink } from '../../hooks/index.js';
 import { useFormatters, useToday } from '../../store/index.js';
-import { createStyles } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 import { DateStepper, useDateParam } from './DateStepper.js';
 import { NoReps } from './NoReps.js';
 import { DayStrip } from './week/DayStrip.js';
@@ -14,6 +14,7 @@ import { WeekGrid } from './week/WeekGrid.js';
 
 export function RoutesScreen() {
   const styles = useStyles();
+  const { isNarrow } = useTheme();
   const linkTo = useScreenLink();
   const today = useToday();
   const { formatShortDate } = useFormatters();
@@ -21,6 +22,8 @@ export function RoutesScreen() {
   const dates = listWeekDates(selectedDate);
   const { reps, findRoute, isUnavailable, isLoading, refetch } = useWeekRoutes(dates);
   const copyPreviousWeek = useWeekCopy(dates);
+
+  const formatWeek = () => `${formatShortDate(dates[0])} – ${formatShortDate(dates.at(-1))}`;
 
   function getDayLink(repId, date) {
     if (findRoute(repId, date)) return linkTo('Route', { repId, date });
@@ -80,7 +83,7 @@ export function RoutesScreen() {
           unit="week"
           value={selectedDate}
           onChange={setSelectedDate}
-          format={() => `${formatShortDate(dates[0])} – ${formatShortDate(dates.at(-1))}`}
+          format={isNarrow ? formatShortDate : formatWeek}
         />
         <DayStrip dates={dates} value={selectedDate} onChange={setSelectedDate} />
       </Columns>

@@ -21,7 +21,9 @@ export function ShortenBar({ plan: { stops, customerIds, setCustomerIds } }) {
     options,
   );
 
-  function shorten() {
+  async function shorten() {
+    // The search blocks the JavaScript thread, so the button's spinner is drawn first.
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     const customers = shortenRemainingStops(stops, options);
     const shortenedIds = customers.map(({ id }) => id);
     if (dequal(shortenedIds, customerIds)) {
@@ -32,7 +34,7 @@ export function ShortenBar({ plan: { stops, customerIds, setCustomerIds } }) {
     setCustomerIds(shortenedIds);
   }
 
-  if (result?.shortenedIds === customerIds) {
+  if (dequal(result?.shortenedIds, customerIds)) {
     const savedMeters = result.previousMeters - meters;
     const isShorter = savedMeters >= 1;
     return (

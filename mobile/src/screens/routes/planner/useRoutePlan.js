@@ -11,7 +11,11 @@ export function useRoutePlan(repId, date) {
   const [editedIds, setCustomerIds] = useState(null);
   const route = useMemo(() => getRoute(records, repId, date), [records, repId, date]);
   const publishedIds = useMemo(() => listPlannedCustomerIds(route), [route]);
-  const customerIds = editedIds ?? publishedIds;
+  // A customer that is only in the sync queue can be discarded while the planner is open.
+  const customerIds = useMemo(
+    () => (editedIds ?? publishedIds).filter((id) => records.get('customers', id)),
+    [editedIds, publishedIds, records],
+  );
   const stops = useMemo(
     () =>
       customerIds.map((customerId, index) => ({

@@ -2,10 +2,12 @@ import { FAR_FROM_PIN_METERS, getVisitMinutes } from '@roadtill/core';
 import { joinDetails, Text } from '../../../components/index.js';
 import { useFormatters } from '../../../store/index.js';
 
+const preventWrapping = (text) => text.replaceAll(' ', '\u00a0');
+
 export function formatVisitLength(visit) {
   const minutes = getVisitMinutes(visit);
   if (minutes === null) return '';
-  return minutes === 0 ? 'Under 1\u00a0min' : `${minutes}\u00a0min`;
+  return preventWrapping(`${minutes === 0 ? '< 1' : minutes} min`);
 }
 
 /** How far from the pin the check-in was made. Renders nothing for a skipped stop. */
@@ -15,7 +17,7 @@ export function PinDistance({ visit: { state, position, distanceM }, variant = '
   const measurement = distanceM === null ? 'No pin' : `${formatDistance(distanceM)}${suffix}`;
   return (
     <Text variant={variant} tone={!position || distanceM > FAR_FROM_PIN_METERS ? 'attention' : undefined}>
-      {position ? measurement : 'No GPS'}
+      {preventWrapping(position ? measurement : 'No GPS')}
     </Text>
   );
 }
