@@ -1,6 +1,7 @@
 export { DocumentListScreen } from './DocumentListScreen.js';
 export { ExportButton } from './ExportButton.js';
 export { RepFilter } from './RecordFilter.js';
+export { throttleRefetch } from './throttleRefetch.js';
 export { useDateRangeParams } from './useDateRangeParams.js';
 export { useDocumentList } from './useDocumentList.js';
 export { useDocumentTimeFormatter } from './useDocumentTimeFormatter.js';

@@ -6,6 +6,10 @@ import { isNetworkError } from '../components/index.js';
 import { useDebouncedValue } from '../hooks/index.js';
 import { useClient, useRecords, useSyncStatus, useToday } from '../store/index.js';
 import { mergeListPages } from './mergeListPages.js';
+import { throttleRefetch } from './throttleRefetch.js';
+
+// A pull brings every changed record and the device's copy wins, so pages rarely need refetching.
+const getStaleTime = throttleRefetch(600_000);
 
 /**
  * Returns the records of `list` that match `query`: at once those on the device, then the server's page by page.
@@ -22,13 +26,13 @@ export function useDocumentList(list, query) {
 
   const path = `/lists/${list.name}`;
   const { data, error, hasNextPage, isPending, isFetchingNextPage, fetchNextPage, refetch } = useInfiniteQuery({
-    queryKey: ['list', path, query],
+    queryKey: ['list', path, query, today],
     queryFn: ({ pageParam }) => client.api.get(path, { ...query, page: pageParam }),
     initialPageParam: null,
     getNextPageParam: ({ nextPage }) => nextPage,
-    // Tabs stay mounted, and every sync would otherwise refetch every page of every list.
+    staleTime: getStaleTime,
     enabled: isOnline && isFocused && !isTyping,
-    // Pages kept from an earlier query would show outdated amounts, with no way to refresh them offline.
+    // Every keystroke makes a new query, so unused pages are dropped at once.
     gcTime: 0,
   });
 

@@ -11,7 +11,7 @@ const DECISIONS = [
     isWaiting: ({ state }) => state === 'pending',
     icon: 'shield-checkmark',
     noun: 'code request',
-    hint: 'A rep is waiting',
+    hint: 'To issue or deny',
   },
   {
     screen: 'Review',

@@ -14,10 +14,7 @@ function OverdueRow({ customerId, amount, invoiceCount, oldestDueDate }) {
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(
-        formatCount(invoiceCount, 'invoice'),
-        `${invoiceCount > 1 ? 'up to ' : ''}${lateness} late`,
-      )}
+      subtitle={joinDetails(formatCount(invoiceCount, 'invoice'), `${lateness} late`)}
       value={formatMoney(amount)}
       onPress={linkTo('Customer', { customerId })}
     />

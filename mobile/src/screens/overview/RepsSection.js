@@ -64,7 +64,7 @@ export function RepsSection() {
   const columns = [
     { title: 'Rep', flex: 1.8, render: ({ name }) => <RepName name={name} /> },
     hasRoutes && { title: 'Route', flex: 1.5, render: (repDay) => <RouteProgress {...repDay} /> },
-    { title: 'Sales', flex: 0.6, align: 'right', render: ({ invoiceCount }) => formatQuantity(invoiceCount) },
+    { title: 'Invoices', width: 64, align: 'right', render: ({ invoiceCount }) => formatQuantity(invoiceCount) },
     { title: 'Given free', align: 'right', render: ({ freeValue }) => formatMoney(freeValue) },
     { title: 'Returns', align: 'right', render: ({ returned }) => formatMoney(returned) },
     { title: 'Collected', flex: 1.2, align: 'right', render: ({ collected }) => formatMoney(collected) },

@@ -33,13 +33,14 @@ function PhoneList({ reps, sessions }) {
 
   const phones = reps.flatMap((rep) => {
     const repSessions = sessions.filter(({ userId }) => userId === rep.id);
-    if (repSessions.length === 0) return { id: rep.id, rep, details: 'Not signed in on any phone' };
+    if (repSessions.length === 0) return { id: rep.id, rep, details: 'Not signed in on any phone', hours: 0 };
     return repSessions.flatMap(({ id, deviceName, createdAt, lastSyncAt }) => {
       const hours = differenceInHours(clock.now(), lastSyncAt ?? createdAt);
       const details = joinDetails(deviceName, lastSyncAt ? `Last sync ${formatDateTime(lastSyncAt)}` : 'Never synced');
       return hours >= UNSYNCED_AFTER_HOURS ? { id, rep, details, hours } : [];
     });
   });
+  phones.sort((left, right) => right.hours - left.hours);
 
   return (
     <ListCard>
@@ -56,7 +57,7 @@ function PhoneList({ reps, sessions }) {
           leading={!isNarrow && <Avatar icon="phone-portrait" tone={hours ? 'attention' : 'neutral'} />}
           title={rep.displayName}
           subtitle={details}
-          status={hours && <StatusPill tone="attention" label={formatDuration(hours)} />}
+          status={hours > 0 && <StatusPill tone="attention" label={formatDuration(hours)} />}
           onPress={linkTo('User', { userId: rep.id })}
         />
       ))}

@@ -1,11 +1,12 @@
-import { listReportMeasures, REPORTS } from '@roadtill/core';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { Banner, DataList, EmptyState, joinDetails, ListRow, Text } from '../../components/index.js';
-import { useFormatters, useServerQuery, useSyncStatus } from '../../store/index.js';
+import { REPORTS } from '@roadtill/core';
+import { useNavigation } from '@react-navigation/native';
+import { Banner, DataList, EmptyState, Text } from '../../components/index.js';
+import { useFormatters, useSyncStatus } from '../../store/index.js';
 import { REPORT_VIEWS } from './reportViews.js';
+import { ReportRow } from './ReportRow.js';
 import { ReportTotals } from './ReportTotals.js';
+import { useReport } from './useReport.js';
 import { useReportColumns } from './useReportColumns.js';
-import { useReportFormatters } from './useReportFormatters.js';
 
 const NO_ROWS = [];
 
@@ -13,48 +14,28 @@ export function ReportList({ name, query, toolbar }) {
   const navigation = useNavigation();
   const { isOnline } = useSyncStatus();
   const { formatDateTime, formatQuantity } = useFormatters();
-  const { formatRowName, formatMeasure } = useReportFormatters(query.groupBy);
-  const isFocused = useIsFocused();
-  const { data, dataUpdatedAt, error, isPending, refetch } = useServerQuery(`/reports/${name}`, query, {
-    enabled: isFocused,
-  });
+  const { data, dataUpdatedAt, error, isPending, refetch } = useReport(name, query);
   const report = REPORTS[name];
   const { icon, emptyTitle, note } = REPORT_VIEWS[name];
   const rows = data?.rows ?? NO_ROWS;
   const columns = useReportColumns(report, query.groupBy, rows);
 
-  function renderRow(row) {
-    const measures = listReportMeasures(report, query.groupBy);
-    const details = measures
-      .filter(({ key }) => key !== report.mainMeasure && row[key] !== 0)
-      // No-break spaces keep each figure on the line of its label.
-      .map((measure) => `${measure.label} ${formatMeasure(row, measure)}`.replaceAll(' ', '\u00a0'));
-    return (
-      <ListRow
-        title={formatRowName(row)}
-        subtitle={joinDetails(...details)}
-        subtitleLineCount={measures.length}
-        value={formatMeasure(row, { key: report.mainMeasure })}
-      />
-    );
-  }
-
   return (
     <DataList
       data={rows}
       keyExtractor={({ key }) => key}
-      renderRow={renderRow}
+      renderRow={(row) => <ReportRow report={report} groupBy={query.groupBy} row={row} />}
       columns={columns}
       onRowPress={query.groupBy === 'customer' && (({ key }) => navigation.navigate('Customer', { customerId: key }))}
       filterKey={JSON.stringify([name, query])}
       header={
         <>
           {toolbar}
-          {!isOnline && data && (
+          {(!isOnline || error) && data && (
             <Banner
               tone="attention"
               icon="cloud-offline"
-              message={`Offline. As of ${formatDateTime(dataUpdatedAt)}.`}
+              message={`Not up to date. As of ${formatDateTime(dataUpdatedAt)}.`}
             />
           )}
           {rows.length > 0 && <ReportTotals report={report} totals={data.totals} />}

@@ -1,5 +1,5 @@
 import { listReportMeasures } from '@roadtill/core';
-import { Card, Divider, KeyValueList, Row, Stat } from '../../components/index.js';
+import { Card, Divider, KeyValueList, Stat } from '../../components/index.js';
 import { useFormatters } from '../../store/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 
@@ -23,18 +23,15 @@ export function ReportTotals({ report, totals }) {
   }
   return (
     <Card style={styles.wideCard}>
-      <Row wrap align="flex-end" style={styles.stats}>
-        <Stat variant="figure" {...mainStat} style={styles.mainStat} />
-        {otherStats.map((stat) => (
-          <Stat key={stat.label} {...stat} />
-        ))}
-      </Row>
+      <Stat variant="figure" {...mainStat} style={styles.mainStat} />
+      {otherStats.map((stat) => (
+        <Stat key={stat.label} {...stat} />
+      ))}
     </Card>
   );
 }
 
 const useStyles = createStyles(() => ({
-  wideCard: { paddingHorizontal: 20 },
-  stats: { columnGap: 40, rowGap: 12 },
+  wideCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 32, paddingHorizontal: 20 },
   mainStat: { flexGrow: 1 },
 }));

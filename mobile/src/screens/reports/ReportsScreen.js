@@ -1,45 +1,25 @@
-import { GROUPING_LABELS, REPORTS } from '@roadtill/core';
-import { DateRangeFilter, FilterBar, Screen, SelectField } from '../../components/index.js';
+import { REPORTS } from '@roadtill/core';
+import { Screen } from '../../components/index.js';
 import { ExportButton, useDateRangeParams } from '../../lists/index.js';
 import { ExportsPanel } from './ExportsPanel.js';
 import { ReportList } from './ReportList.js';
+import { REPORT_TABS, ReportToolbar } from './ReportToolbar.js';
 
-const TABS = [
-  ...Object.entries(REPORTS).map(([value, { label }]) => ({ value, label })),
-  { value: 'exports', label: 'Exports' },
-];
-
-const toGroupingOption = (value) => ({ value, label: `By ${GROUPING_LABELS[value].toLowerCase()}` });
-
-export function ReportsScreen({ navigation, route: { params = {} } }) {
+export function ReportsScreen({ route: { params = {} } }) {
   const [range, setRange] = useDateRangeParams('thisMonth');
-  const { value: name } = TABS.find(({ value }) => value === params.report) ?? TABS[0];
+  const { value: name } = REPORT_TABS.find(({ value }) => value === params.report) ?? REPORT_TABS[0];
   const { groupings = [], hasPeriod = true } = REPORTS[name] ?? {};
   const groupBy = groupings.includes(params.groupBy) ? params.groupBy : groupings[0];
   const query = { groupBy, ...(hasPeriod && { from: range.from, to: range.to }) };
 
   const toolbar = (
-    <FilterBar
-      pills={{
-        label: 'Report',
-        options: TABS,
-        value: name,
-        onChange: (report) => navigation.setParams({ report, groupBy: undefined }),
-      }}
-    >
-      {groupings.length > 1 && (
-        <SelectField
-          label="Group"
-          isLabelHidden
-          size="small"
-          icon="layers"
-          options={groupings.map(toGroupingOption)}
-          value={groupBy}
-          onChange={(value) => navigation.setParams({ groupBy: value })}
-        />
-      )}
-      {hasPeriod && <DateRangeFilter value={range} onChange={setRange} />}
-    </FilterBar>
+    <ReportToolbar
+      name={name}
+      groupings={groupings}
+      groupBy={groupBy}
+      range={hasPeriod && range}
+      onRangeChange={setRange}
+    />
   );
 
   if (name === 'exports') {

@@ -19,17 +19,3 @@ export const TOTAL_COLUMNS = [
   { title: 'Tax', sql: 'tax', type: 'amount' },
   { title: 'Total', sql: 'total', type: 'amount' },
 ];
-
-/** The columns of a row from reports/lineSql.js. */
-export const LINE_COLUMNS = [
-  { title: 'SKU', sql: 'product_id', lookup: 'productSku' },
-  { title: 'Product', sql: 'product_name' },
-  { title: 'Quantity', sql: 'qty', type: 'number' },
-  { title: 'Unit', sql: 'uom' },
-  { title: 'Unit price', sql: 'unit_price', type: 'number' },
-  { title: 'Free of cost', sql: 'foc', type: 'boolean' },
-  { title: 'Tax rate (%)', sql: 'CASE WHEN taxable THEN tax_rate * 100 ELSE 0 END', type: 'number' },
-  { title: 'Net', sql: 'line_amount', type: 'amount' },
-  { title: 'Tax', sql: 'line_tax', type: 'amount' },
-  { title: 'Total', sql: 'line_amount + line_tax', type: 'amount' },
-];

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
-import { stringify } from 'csv-stringify/sync';
 import pLimit from 'p-limit';
+import Papa from 'papaparse';
 import { readSnapshot, selectRows } from '../database/queries.js';
 
 const BATCH_ROW_COUNT = 1000;
@@ -12,12 +12,14 @@ const DISCONNECT_ERROR_CODES = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE
 const limitConcurrency = pLimit(3);
 
 // Where a spreadsheet's separator is a semicolon or tab, an unquoted one would start a new cell.
-const CSV_OPTIONS = { record_delimiter: 'windows', quoted_match: /[\r\n\t;]/ };
+const CSV_OPTIONS = { newline: '\r\n', quotes: (cell) => /[\t;]/.test(cell) };
+
+const formatCsv = (rows) => Papa.unparse(rows, CSV_OPTIONS) + CSV_OPTIONS.newline;
 
 async function* generateCsv({ headings, formatRow }, firstRows, fetchRows) {
-  yield stringify([headings], { ...CSV_OPTIONS, bom: true });
+  yield Papa.BYTE_ORDER_MARK + formatCsv([headings]);
   for (let rows = firstRows; rows.length > 0; rows = await fetchRows()) {
-    yield stringify(rows.map(formatRow), CSV_OPTIONS);
+    yield formatCsv(rows.map(formatRow));
   }
 }
 

@@ -2,10 +2,11 @@ import { buildPeriodSql } from './periodSql.js';
 
 /** Returns a SELECT of the period's invoices with their orders' `lines`. Opening invoices are not sales. */
 export function buildInvoicesSql(context) {
+  // Unlike a join, these subqueries read no order outside the period, and none at all when their column is unused.
+  const orderSql = 'FROM orders WHERE company_id = $companyId AND id = invoices.order_id';
   return `
-    SELECT invoices.*, orders.lines, orders.tax_rate
-    FROM invoices LEFT JOIN orders ON orders.company_id = $companyId AND orders.id = invoices.order_id
-    WHERE ${buildPeriodSql('invoices', context)} AND NOT invoices.is_opening`;
+    SELECT *, (SELECT lines ${orderSql}) AS lines, (SELECT tax_rate ${orderSql}) AS tax_rate
+    FROM invoices WHERE ${buildPeriodSql('invoices', context)} AND NOT is_opening`;
 }
 
 export function buildCreditNotesSql(context) {

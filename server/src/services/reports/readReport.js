@@ -1,4 +1,5 @@
 import { listReportMeasures, parseInput } from '@roadtill/core';
+import pLimit from 'p-limit';
 import { selectRows } from '../database/queries.js';
 import { buildLookupSql } from '../exports/lookupSql.js';
 import { findDefinition } from '../lists/findDefinition.js';
@@ -7,6 +8,9 @@ import { REPORT_DEFINITIONS } from './definitions/index.js';
 import { buildGroupOrderSql, buildGroupsSql, GROUPINGS } from './groupings.js';
 
 const MAX_ROW_COUNT = 1000;
+
+// A report over years of lines takes seconds, and must not occupy the connections that sync needs.
+const limitConcurrency = pLimit(2);
 
 /** Returns `{ rows, rowCount, totals }`. `rowCount` and `totals` cover the rows past MAX_ROW_COUNT too. */
 export async function readReport(dependencies, user, name, input) {
@@ -27,6 +31,6 @@ export async function readReport(dependencies, user, name, input) {
       count(*)::integer AS "rowCount",
       json_build_object(${totals.join(', ')}) AS totals
     FROM report`;
-  const [result] = await selectRows(dependencies.database, sql, context.parameters.values);
+  const [result] = await limitConcurrency(() => selectRows(dependencies.database, sql, context.parameters.values));
   return result;
 }

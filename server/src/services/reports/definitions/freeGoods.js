@@ -1,9 +1,10 @@
 import { buildCreditNotesSql, buildInvoicesSql, LINES_SQL } from '../lineSql.js';
 import { buildPeriodSql } from '../periodSql.js';
 
-// The text search skips most documents without parsing their lines.
+// The text search skips most documents without parsing their lines. OFFSET 0 makes `lines` be read once.
 const buildFreeLinesSql = (documentsSql) => `
-  FROM (${documentsSql}) document, LATERAL (${LINES_SQL}) line WHERE document.lines::text ~ '"foc": *true' AND foc`;
+  FROM (${documentsSql} OFFSET 0) document, LATERAL (${LINES_SQL}) line
+  WHERE document.lines::text ~ '"foc": *true' AND foc`;
 
 export const definition = {
   name: 'freeGoods',
