@@ -22,7 +22,12 @@ const KIND_LABELS = {
 
 function renderDocumentCell({ kind, number, tmpNumber, reference, isOpening }) {
   if (!kind) return markup`<span class="strong">Opening balance</span>`;
-  return [isolateText(number), renderDetail(KIND_LABELS[kind], isOpening && 'Brought forward', reference, tmpNumber)];
+  const detail = renderDetail(KIND_LABELS[kind], isOpening && 'Brought forward', reference, tmpNumber);
+  return markup`<div class="entry">${isolateText(number)} ${detail}</div>`;
+}
+
+function renderDateCell(date, { formatDate, formatShortDate }) {
+  return markup`<span class="wide-only">${formatDate(date)}</span><span class="narrow-only">${formatShortDate(date)}</span>`;
 }
 
 function renderLedger({ from, openingBalance, lines }, { formatters, paper }) {
@@ -34,7 +39,7 @@ function renderLedger({ from, openingBalance, lines }, { formatters, paper }) {
     balanceColumn,
   ];
   const pageColumns = [
-    { title: 'Date', kind: 'compact', render: ({ date }) => formatDate(date) },
+    { title: 'Date', kind: 'compact', render: ({ date }) => renderDateCell(date, formatters) },
     { title: 'Document', render: renderDocumentCell },
     // A document of 0, such as an invoice of FOC lines only, still shows its amount on its own side.
     {

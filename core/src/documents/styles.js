@@ -26,6 +26,7 @@ h2 { margin: 1.6em 0 0.6em; font-size: 1em; break-after: avoid; }
 .strong { font-weight: 600; }
 .muted, dt { color: var(--muted); }
 .detail { color: var(--muted); font-size: 0.9em; font-weight: 400; }
+.narrow-only { display: none; }
 .multiline { white-space: pre-line; }
 dl > div { display: flex; justify-content: space-between; gap: 1.5em; padding: 0.1em 0; }
 dt { flex-shrink: 0; }
@@ -33,9 +34,11 @@ dd { text-align: right; }
 table { width: 100%; border-collapse: collapse; }
 thead { display: table-header-group; }
 tr, .unbroken, .highlight { break-inside: avoid; }
-th, td { padding: 0.55em 0.7em; text-align: left; vertical-align: top; }
+.table + .unbroken { break-before: avoid; }
+th, td { padding: 0.45em 0.7em; text-align: left; vertical-align: top; }
 th { background: var(--band); font-weight: 600; white-space: nowrap; }
 td { border-bottom: 1px solid var(--rule); }
+.entry { min-width: 6.5em; }
 .number { text-align: right; }
 .number, .compact { white-space: nowrap; }
 .tag {
@@ -59,6 +62,7 @@ td { border-bottom: 1px solid var(--rule); }
 
 const CSS_BY_PAPER = {
   a4: `
+.entry .detail { display: inline; margin-left: 0.6em; }
 @media screen { body { max-width: 210mm; padding: min(16mm, 6vw); } }
 @media screen and (max-width: 480px) {
   body { padding: 18px 14px; font-size: clamp(10px, 3.3vw, 13px); }
@@ -66,6 +70,9 @@ const CSS_BY_PAPER = {
   h1 { font-size: 1.4em; line-height: 1.3; }
   .company-name { font-size: 1.25em; }
   th, td { padding: 0.6em 0.35em; }
+  .entry .detail { display: block; margin: 0; }
+  .narrow-only { display: inline; }
+  .wide-only { display: none; }
 }`,
   // A thermal head prints black only.
   roll: `
@@ -80,6 +87,7 @@ th, td { padding: 0.35em 0; }
 th + th, td + td { padding-left: 0.8em; }
 th { border-top: 1px solid; border-bottom: 1px solid; }
 td { border-bottom-style: dotted; }
+.highlight + .table th { border-top: 0; }
 .tag { border: 1px solid; }
 .totals { width: 100%; margin-top: 0.5em; }
 .totals dl > div { padding: 0.1em 0; }

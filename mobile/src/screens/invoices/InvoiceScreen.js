@@ -1,9 +1,11 @@
 import {
   Button,
   ButtonRow,
+  Card,
   Columns,
   HeaderAction,
   InvoiceStatusPill,
+  KeyValueList,
   Screen,
   Section,
 } from '../../components/index.js';
@@ -11,16 +13,18 @@ import { useScreenLink } from '../../hooks/index.js';
 import { useDocument, useFormatters } from '../../store/index.js';
 import { AccountCreditBanner } from '../customers/AccountCreditBanner.js';
 import { DocumentSummary } from '../documents/DocumentSummary.js';
-import { GoodsSection } from '../documents/GoodsSection.js';
 import { UnloadedDocumentScreen } from '../documents/UnloadedDocumentScreen.js';
 import { UnloadedLines } from '../documents/UnloadedLines.js';
+import { describeTotals } from '../orders/describeTotals.js';
+import { OrderLines } from '../orders/detail/OrderLines.js';
 import { InvoiceTimeline } from './InvoiceTimeline.js';
 import { listSettlements } from './listSettlements.js';
 import { SettlementsSection } from './SettlementsSection.js';
 
 function InvoiceDetail({ invoice, records }) {
   const linkTo = useScreenLink();
-  const { formatDate, formatMoney } = useFormatters();
+  const formatters = useFormatters();
+  const { formatDate, formatMoney } = formatters;
   const { id: invoiceId, customerId, orderId, total, residual } = invoice;
   const order = records.get('orders', orderId);
   const settlements = listSettlements(invoice, records);
@@ -71,11 +75,12 @@ function InvoiceDetail({ invoice, records }) {
             <AccountCreditBanner customer={records.get('customers', customerId)} openInvoices={[invoice]} />
           )}
           {order && (
-            <GoodsSection
-              title="Goods"
-              document={order}
-              action={returnGoods && { title: 'Return goods', onPress: returnGoods }}
-            />
+            <Section title="Goods" action={returnGoods && { title: 'Return goods', onPress: returnGoods }}>
+              <OrderLines lines={order.lines} />
+              <Card>
+                <KeyValueList rows={describeTotals(order, formatters)} />
+              </Card>
+            </Section>
           )}
           {orderId && !order && <UnloadedLines />}
         </>

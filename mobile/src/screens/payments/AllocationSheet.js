@@ -1,5 +1,6 @@
 import { negateDecimal, subtractDecimals, sumDecimals } from '@roadtill/core';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
   Button,
@@ -9,7 +10,10 @@ import {
   FormMoneyField,
   joinDetails,
   KeyValueRow,
+  Row,
   Sheet,
+  Stack,
+  Text,
   useAppForm,
 } from '../../components/index.js';
 import { useFormatters } from '../../store/index.js';
@@ -29,7 +33,7 @@ function buildSchema(invoices, formatMoney) {
 
 /** Lets the user split `amount` over the invoices of `plan`. `onApply` receives the amounts by invoice id, and their sum. */
 export function AllocationSheet({ amount, plan, onApply, onClose }) {
-  const { formatMoney, formatShortDate } = useFormatters();
+  const { formatAmount, formatMoney, formatShortDate } = useFormatters();
   const blankAmounts = Object.fromEntries(plan.invoices.map(({ id }) => [id, null]));
   const plannedAmounts = Object.fromEntries(plan.allocations.map((item) => [item.invoiceId, item.amount]));
   const form = useAppForm({
@@ -72,14 +76,30 @@ export function AllocationSheet({ amount, plan, onApply, onClose }) {
     >
       <Form form={form}>
         {plan.invoices.map(({ id, number, residual, dueDate }) => (
-          <FormMoneyField
-            key={id}
-            name={id}
-            label={number}
-            hint={joinDetails(`${formatMoney(residual)} open`, `due ${formatShortDate(dueDate)}`)}
-          />
+          <Row key={id} gap={12} align="flex-start">
+            <Stack gap={0} flex={1}>
+              <Text variant="strong">{number}</Text>
+              <Text variant="caption">
+                {joinDetails(`${formatMoney(residual)} open`, `due ${formatShortDate(dueDate)}`)}
+              </Text>
+            </Stack>
+            <Stack style={styles.field}>
+              <FormMoneyField
+                name={id}
+                label={number}
+                isLabelHidden
+                size="small"
+                suffix={null}
+                placeholder={formatAmount(0)}
+              />
+            </Stack>
+          </Row>
         ))}
       </Form>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { width: '40%' },
+});

@@ -3,9 +3,9 @@ import { useName, useNameLookup, useScreenLink } from '../../hooks/index.js';
 import { useDocument, useFormatters } from '../../store/index.js';
 import { AllocationsSection } from '../documents/AllocationsSection.js';
 import { DocumentSummary } from '../documents/DocumentSummary.js';
-import { GoodsSection } from '../documents/GoodsSection.js';
 import { UnloadedDocumentScreen } from '../documents/UnloadedDocumentScreen.js';
 import { CreditNoteStatusPill } from './CreditNoteStatusPill.js';
+import { ReturnedGoods } from './ReturnedGoods.js';
 
 function CreditNoteDetail({ creditNote, records }) {
   const linkTo = useScreenLink();
@@ -44,7 +44,7 @@ function CreditNoteDetail({ creditNote, records }) {
             status={<CreditNoteStatusPill creditNote={creditNote} />}
             rows={rows}
           />
-          {!isOpening && <GoodsSection title="Goods returned" document={creditNote} />}
+          {!isOpening && <ReturnedGoods creditNote={creditNote} />}
         </>
         <>
           <AllocationsSection source={creditNote} records={records} />
