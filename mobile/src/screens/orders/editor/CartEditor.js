@@ -1,11 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { findGeofenceViolation, formatCount } from '@roadtill/core';
+import { formatCount } from '@roadtill/core';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, Screen } from '../../../components/index.js';
 import { useDialogs, useToast } from '../../../hooks/index.js';
 import { useGeofence } from '../../../location/index.js';
-import { useCompany, useFormatters } from '../../../store/index.js';
+import { useFormatters } from '../../../store/index.js';
 import { useTheme } from '../../../theme/index.js';
 import { OrderReview } from './OrderReview.js';
 import { ProductList } from './ProductList.js';
@@ -22,15 +22,6 @@ const DISCARD_QUESTION = {
   cancelTitle: 'Keep editing',
   isDestructive: true,
 };
-
-/** A sale that was made at the shop can be fixed from anywhere: its position still stands. */
-function useOrderGeofence(customer, fixOperation) {
-  const company = useCompany();
-  const position = fixOperation?.payload.position;
-  const isPositionValid = Boolean(position) && !findGeofenceViolation(company, customer, position);
-  const geofence = useGeofence(isPositionValid ? undefined : customer);
-  return isPositionValid ? { isBlocked: false, getVerifiedPosition: async () => ({ position }) } : geofence;
-}
 
 /** Picks products, then reviews the order. The wide layout shows both side by side. */
 export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
@@ -52,7 +43,7 @@ export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
     canChooseDelivery: !isFixingSale,
     canSaveDraft: !confirmedOrder && !isFixingSale,
   };
-  const { geofenceNotice, isBlocked, getVerifiedPosition } = useOrderGeofence(customer, fixOperation);
+  const { geofenceNotice, isBlocked, getVerifiedPosition } = useGeofence(customer, fixOperation?.payload.position);
   const { saveDraft, confirmOrder } = useOrderSubmission(editor, getVerifiedPosition);
 
   const [firstStep] = useState(cart.lines.length > 0 ? 'review' : 'products');
