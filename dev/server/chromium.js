@@ -1,11 +1,8 @@
-import which from 'which';
-
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+import { findChromium } from '@roadtill/server';
 
 /** Returns Playwright's launch options for the system's Chromium: CHROMIUM_PATH, or else the first on PATH. */
 export function getChromiumLaunchOptions() {
-  const executablePath =
-    process.env.CHROMIUM_PATH || EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
-  if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH to its executable.');
+  const executablePath = findChromium(process.env.CHROMIUM_PATH);
+  if (!executablePath) throw new Error('Chromium was not found. Install it, or set CHROMIUM_PATH to its executable.');
   return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
 }

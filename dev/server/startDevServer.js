@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { createLogger, createServer } from '@roadtill/server';
+import { createLogger, createServer, PdfService } from '@roadtill/server';
 import express from 'express';
 import { MAILBOX_PATH } from '../browser/constants.js';
 import { Mailbox } from './Mailbox.js';
@@ -10,6 +10,7 @@ import { Mailbox } from './Mailbox.js';
  */
 export async function startDevServer({ database, appHandler, clock, port = 0, host = '127.0.0.1', config }) {
   const mailbox = new Mailbox();
+  const pdf = new PdfService({ chromiumPath: process.env.CHROMIUM_PATH });
   const fallbackHandler = express
     .Router()
     .get('/', (_request, response) => response.redirect('/portal/'))
@@ -19,6 +20,7 @@ export async function startDevServer({ database, appHandler, clock, port = 0, ho
   const server = createServer({
     database,
     mailer: mailbox,
+    pdf,
     clock,
     config: { tokenSecret: randomBytes(32).toString('hex'), ...config },
     logger: createLogger('error'),
@@ -26,5 +28,11 @@ export async function startDevServer({ database, appHandler, clock, port = 0, ho
     fallbackUpgradeHandler: appHandler.upgrade,
   });
   const url = await server.listen(port, host);
-  return { url, mailbox, dependencies: server.dependencies, close: server.close };
+
+  async function close() {
+    await server.close();
+    await pdf.close();
+  }
+
+  return { url, mailbox, dependencies: server.dependencies, close };
 }

@@ -37,6 +37,7 @@ function reverseLatestCheque(day) {
     .filter(({ journalId, state }) => journalId === BANK_JOURNAL_ID && state === 'posted')
     .sort(compareDocumentsByAge)
     .at(-1);
+  if (!cheque) return;
   const reversal = { id: randomUUID(), paymentId: cheque.id, reason: 'Cheque returned by the bank' };
   day.submit(day.users.manager, [['payment.reverse', reversal]]);
 }
