@@ -3,6 +3,7 @@ import { addDecimals, negateDecimal, subtractDecimals } from '../common/decimal.
 import { compareStrings } from '../common/text.js';
 import { defineIndex } from '../engine/indexes.js';
 import { getStockLevel } from './levels.js';
+import { getStockLineKey } from './stockLines.js';
 
 const MOVEMENTS_SINCE_DATE = defineIndex({
   collection: 'stockMovements',
@@ -29,7 +30,7 @@ export function negateLines(lines) {
 function mergeLines(lines) {
   const linesByKey = new Map();
   for (const { productId, qty, unsellable } of lines) {
-    const key = unsellable ? `${productId}:unsellable` : productId;
+    const key = getStockLineKey({ productId, unsellable });
     const merged = linesByKey.get(key);
     if (merged) merged.qty = addDecimals(merged.qty, qty);
     else linesByKey.set(key, unsellable ? { productId, qty, unsellable } : { productId, qty });

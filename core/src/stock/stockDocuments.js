@@ -3,6 +3,7 @@ import { addDecimals, subtractDecimals } from '../common/decimal.js';
 import { assignNumber } from '../engine/numbering.js';
 import { getStockLevel } from './levels.js';
 import { findMovementsAfter, moveStock } from './movements.js';
+import { getCountDifference } from './stockLines.js';
 
 /** Saves a numbered stock document of `kind` "receipt", "transfer", "count" or "writeOff". It moves no stock. */
 export function saveStockDocument(context, kind, fields) {
@@ -59,7 +60,7 @@ export function postStockCount(context, { countedAt = context.occurredAt, ...fie
     warehouseId: count.warehouseId,
     kind: 'count',
     document: count,
-    lines: lines.map(({ productId, qty, expectedQty }) => ({ productId, qty: subtractDecimals(qty, expectedQty) })),
+    lines: lines.map((line) => ({ productId: line.productId, qty: getCountDifference(line) })),
     occurredAt: countedAt,
     date: count.date,
   });

@@ -16,18 +16,22 @@ import { moveStock, negateLines } from './movements.js';
 import { postStockCount, saveStockDocument } from './stockDocuments.js';
 
 const lineSchema = z.object({ productId: idSchema, qty: quantitySchema, unsellable: z.boolean().optional() });
-const countLineSchema = z.object({ productId: idSchema, qty: createQuantitySchema('Quantity', { allowZero: true }) });
+
+export const countQuantitySchema = createQuantitySchema('Quantity', { allowZero: true });
+const countLineSchema = z.object({ productId: idSchema, qty: countQuantitySchema });
 
 export const countLinesSchema = createListSchema(countLineSchema, { noun: 'line', min: 1 }).refine(
   (lines) => hasUniqueValues(lines, (line) => line.productId),
   'A product can be on a count only once.',
 );
 
+export const stockNoteSchema = createOptionalTextSchema('Note', { max: 500 });
+
 const documentSchema = z.object({
   id: idSchema,
   warehouseId: idSchema,
   lines: createListSchema(lineSchema, { noun: 'line', min: 1 }),
-  note: createOptionalTextSchema('Note', { max: 500 }),
+  note: stockNoteSchema,
   tmpNumber: tmpNumberSchema,
 });
 
