@@ -1,12 +1,12 @@
 // `npm run dev`, and with --phone `npm run dev:phone`: the real server, the demo company and the app.
 import { parseArgs } from 'node:util';
-import { migrateDatabase } from '@roadtill/server';
+import { migrateDatabase, systemClock } from '@roadtill/server';
 import dotenv from 'dotenv';
 import getPort, { portNumbers } from 'get-port';
 import { seedDemoCompany } from './demo/seedDemoCompany.js';
 import { formatBanner } from './server/banner.js';
 import { buildWebBundle, createBundlerProxy, runExpo, waitForBundler } from './server/bundler.js';
-import { openDevDatabase } from './server/database.js';
+import { assertNoOtherCompany, openDevDatabase } from './server/database.js';
 import { findLanAddress } from './server/lanAddress.js';
 import { startDevServer } from './server/startDevServer.js';
 
@@ -43,28 +43,32 @@ async function preparePhoneApp(serverPort) {
 }
 
 async function startEverything() {
+  const isDatabaseUrlExplicit = Boolean(process.env.DATABASE_URL);
   dotenv.config({ quiet: true });
   const database = await openDevDatabase(process.env.DATABASE_URL);
+  // .env also configures `npm start`, so its database may be a real company's.
+  if (process.env.DATABASE_URL && !isDatabaseUrlExplicit) await assertNoOtherCompany(database);
   await migrateDatabase(database);
 
+  console.log('Preparing the demo company and building the app. The first start takes about a minute.');
   const port = Number(process.env.PORT) || (await getPort({ port: portNumbers(3000, 3099) }));
-  const publicUrl = `http://127.0.0.1:${port}`;
   const bundlerUrl = `http://localhost:${await getPort()}`;
-  const server = await startDevServer({
+  const [phoneUrls] = await Promise.all([
+    isPhoneMode && preparePhoneApp(port),
+    prepareWebApp(bundlerUrl),
+    seedDemoCompany({ database, clock: systemClock }),
+  ]);
+
+  // The server starts last: the demo is simulated on a copy of the company, which a concurrent push would outdate.
+  const publicUrl = `http://127.0.0.1:${port}`;
+  const { mailbox } = await startDevServer({
     database,
     appHandler: createBundlerProxy(bundlerUrl),
     port,
     host: isPhoneMode ? '0.0.0.0' : '127.0.0.1',
     config: { tokenSecret: TOKEN_SECRET, publicUrl },
   });
-
-  console.log('Preparing the demo company and building the app. The first start takes about a minute.');
-  const [phoneUrls] = await Promise.all([
-    isPhoneMode && preparePhoneApp(port),
-    prepareWebApp(bundlerUrl),
-    seedDemoCompany(server.dependencies),
-  ]);
-  server.mailbox.on('message', ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`));
+  mailbox.on('message', ({ to, subject, text }) => console.log(`\nMail to ${to}: ${subject}\n${text}`));
   console.log(formatBanner({ appUrl: `${publicUrl}/portal/`, phoneUrls }));
 }
 

@@ -27,8 +27,12 @@ export default {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: BRAND_GREEN,
     },
-    // Files go through the system's pickers, which need no storage permission.
-    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.WRITE_EXTERNAL_STORAGE'],
+    // Expo's template asks for these. Files go through the system's pickers, which need no permission.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   plugins: [
     '@react-native-community/datetimepicker',

@@ -2,6 +2,7 @@ import { addDaysToDate, getDateInZone } from '@roadtill/core';
 import { subDays } from 'date-fns/subDays';
 import { ensureAccounts } from './accounts.js';
 import { addCodeRequests } from './codeRequests.js';
+import { addSyncedPhones } from './phones.js';
 import { buildSetupOperations } from './setupOperations.js';
 import { simulateAfternoon, simulateMorning } from './simulateDay.js';
 import { Simulation } from './Simulation.js';
@@ -38,5 +39,6 @@ export async function seedDemoCompany(dependencies, { historyDays = HISTORY_DAYS
   }
   await simulation.commit();
   await addCodeRequests(simulation, users);
+  await addSyncedPhones(dependencies, users);
   return { companyId, users, refusals: simulation.refusals };
 }

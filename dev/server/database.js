@@ -1,4 +1,5 @@
 import { connectDatabase, parseDatabaseUrl } from '@roadtill/server';
+import { DEMO_USERS } from '../demo/users.js';
 
 const LOCAL_DATABASE_NAME = 'roadtill_dev';
 const LOCAL_DATABASE_URL = `postgresql:///${LOCAL_DATABASE_NAME}`;
@@ -51,4 +52,16 @@ export async function openDevDatabase(databaseUrl) {
     ];
     throw new Error(lines.join('\n'), { cause });
   }
+}
+
+/** Rejects if `database` holds a company other than the demo, whose logins are public. */
+export async function assertNoOtherCompany(database) {
+  if (!(await database.getQueryInterface().tableExists('companies'))) return;
+  const { Company, User } = database.models;
+  const demoCompanyCount = await User.count({ where: { email: DEMO_USERS.admin.email } });
+  if ((await Company.count()) === demoCompanyCount) return;
+  throw new Error(
+    'The database named in .env holds a real company, so the demo company and its test logins were not added.\n' +
+      'To use a separate local database, run: DATABASE_URL= npm run dev',
+  );
 }

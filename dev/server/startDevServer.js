@@ -28,6 +28,8 @@ export async function startDevServer({ database, appHandler, clock, port = 0, ho
     fallbackUpgradeHandler: appHandler.upgrade,
   });
   const url = await server.listen(port, host);
+  // Mail links need the address, and with port 0 it is known only now.
+  server.dependencies.config.publicUrl ??= url;
 
   async function close() {
     await server.close();
