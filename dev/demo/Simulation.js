@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getDateInZone, parseOperation, PushProcessor, RecordOverlay, RecordStore } from '@roadtill/core';
 import { listTables, selectStoredRecords, writeCompanyRecords } from '@roadtill/server';
+import { TmpNumbers } from './TmpNumbers.js';
 
 const DEVICE_ID = 'demo';
 
@@ -33,6 +34,7 @@ export class Simulation {
     this.dependencies = dependencies;
     this.companyId = companyId;
     this.records = new RecordOverlay(storedRecords);
+    this.tmpNumbers = new TmpNumbers(storedRecords);
   }
 
   get company() {
@@ -57,7 +59,8 @@ export class Simulation {
     const records = new RecordOverlay(this.records);
     const environment = { records, actorId: actor.id, deviceId: DEVICE_ID, timestamp: time };
     const processor = new PushProcessor({ ...environment, createId: randomUUID, onUnexpectedError: rethrowError });
-    for (const [sequence, [type, payload]] of operations.entries()) {
+    const numberedOperations = this.tmpNumbers.numberOperations(records, actor, operations);
+    for (const [sequence, [type, payload]] of numberedOperations.entries()) {
       const { error } = processor.process(
         parseOperation({ id: randomUUID(), sequence, type, createdAt: time, payload }),
       );

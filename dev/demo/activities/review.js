@@ -26,8 +26,7 @@ function giveExcessiveSamples(day, round) {
 }
 
 function payIntoUnassignedJournal(day, round) {
-  const tmpNumber = `TMP-7K3Q-${day.random.nextInteger(100, 999)}`;
-  const fields = { amount: 60, journalId: OFFICE_CASH_JOURNAL_ID, tmpNumber };
+  const fields = { amount: 60, journalId: OFFICE_CASH_JOURNAL_ID };
   day.submit(round.rep, [buildPaymentOperation(day, round, round.stops[1].shop, fields)], { isFailureExpected: true });
 }
 

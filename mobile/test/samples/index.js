@@ -6,7 +6,7 @@ const sampleModules = readdirSync(__dirname)
   .filter((fileName) => fileName !== 'index.js')
   .map((fileName) => require(`./${fileName}`));
 
-const COLLECTIONS_BY_IRREGULAR_PARAM = { itemId: 'reviewItems', groupId: 'listedGroups' };
+const COLLECTIONS_BY_IRREGULAR_PARAM = { itemId: 'reviewItems', groupId: 'listedGroups', documentId: 'stockDocuments' };
 
 export function createSampleServer() {
   const server = new MemoryServer();
