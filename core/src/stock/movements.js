@@ -1,27 +1,7 @@
-import { addDaysToDate } from '../common/dates.js';
 import { addDecimals, negateDecimal, subtractDecimals } from '../common/decimal.js';
-import { compareStrings } from '../common/text.js';
-import { defineIndex } from '../engine/indexes.js';
 import { getStockLevel } from './levels.js';
+import { findMovementsAfter, refreshPendingCounts } from './pastLevels.js';
 import { getStockLineKey } from './stockLines.js';
-
-const MOVEMENTS_SINCE_DATE = defineIndex({
-  collection: 'stockMovements',
-  fields: ['warehouseId'],
-  minimumField: 'date',
-});
-
-/** Returns a warehouse's movements that occurred after `time`, oldest first. Devices hold none. */
-export function findMovementsAfter(records, warehouseId, time) {
-  // Movement dates are in the company's zone, which is at most a day behind UTC.
-  const earliestDate = addDaysToDate(time.slice(0, 10), -1);
-  return records
-    .find(MOVEMENTS_SINCE_DATE, warehouseId, earliestDate)
-    .filter((movement) => movement.occurredAt > time)
-    .sort(
-      (left, right) => compareStrings(left.occurredAt, right.occurredAt) || compareStrings(left.number, right.number),
-    );
-}
 
 export function negateLines(lines) {
   return lines.map(({ productId, qty, unsellable }) => ({ productId, qty: negateDecimal(qty), unsellable }));
@@ -110,4 +90,5 @@ export function moveStock(
   };
   for (const line of netLines) applyLine(context, movement, line);
   context.save('stockMovements', movement);
+  if (context.isServer) refreshPendingCounts(context, movement);
 }

@@ -1,8 +1,7 @@
 import { getDateInZone } from '../common/dates.js';
-import { addDecimals, subtractDecimals } from '../common/decimal.js';
 import { assignNumber } from '../engine/numbering.js';
-import { getStockLevel } from './levels.js';
-import { findMovementsAfter, moveStock } from './movements.js';
+import { moveStock } from './movements.js';
+import { addExpectedQuantities } from './pastLevels.js';
 import { getCountDifference } from './stockLines.js';
 
 /** Saves a numbered stock document of `kind` "receipt", "transfer", "count" or "writeOff". It moves no stock. */
@@ -32,23 +31,6 @@ export function saveStockDocument(context, kind, fields) {
     date: getDateInZone(createdAt, context.company.timeZone),
     createdAt,
     operationId: context.operation.id,
-  });
-}
-
-function sumSellableMovements(movements) {
-  const qtyByProduct = new Map();
-  for (const { productId, qty, unsellable } of movements.flatMap((movement) => movement.lines)) {
-    if (!unsellable) qtyByProduct.set(productId, addDecimals(qtyByProduct.get(productId) ?? 0, qty));
-  }
-  return qtyByProduct;
-}
-
-/** Returns count `lines` with `expectedQty`: the sellable quantity that the books held at `countedAt`. */
-export function addExpectedQuantities(records, { warehouseId, lines, countedAt }) {
-  const laterQtyByProduct = sumSellableMovements(findMovementsAfter(records, warehouseId, countedAt));
-  return lines.map(({ productId, qty }) => {
-    const currentQty = getStockLevel(records, warehouseId, productId).qty;
-    return { productId, qty, expectedQty: subtractDecimals(currentQty, laterQtyByProduct.get(productId) ?? 0) };
   });
 }
 

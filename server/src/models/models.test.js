@@ -50,6 +50,9 @@ function buildSampleCompany() {
   apply('case.update', { id: apply('case.open', { customerId, subject: UNUSUAL_TEXT }), status: 'in_progress' });
   apply('route.publish', { repId: company.repId, date: company.timestamp.slice(0, 10), customerIds: [customerId] });
   apply('visit.checkOut', { id: apply('visit.checkIn', { customerId, position: { lat: 1.5, lng: 2 } }) });
+  const issuedNumbers = [{ tmpNumber: 'TMP-A-2', collection: 'orders', id: randomUUID(), isWithdrawn: true }];
+  const count = { warehouseId, lines: [{ productId, qty: 0.125 }] };
+  apply('dayClose.accept', { id: apply('dayClose.submit', { countedCash: 100.001, count, issuedNumbers }) });
   const times = { createdAt: company.timestamp, expiresAt: company.timestamp };
   company.addVerifiedOtpRequest({
     action: 'orderCancel',

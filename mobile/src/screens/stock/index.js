@@ -5,6 +5,13 @@ import { StockEditorScreen } from './StockEditorScreen.js';
 import { StockMovementsScreen } from './StockMovementsScreen.js';
 import { StockScreen } from './StockScreen.js';
 
+export { DocumentLineRow } from './DocumentLineRow.js';
+export { DraftNotices } from './DraftNotices.js';
+export { assertValidCount } from './editor/assertValidCount.js';
+export { StockLineList } from './editor/StockLineList.js';
+export { useStoredDraft } from './useStoredDraft.js';
+export { WarehouseField } from './WarehouseField.js';
+
 export const stockScreens = [
   { name: 'Stock', component: StockScreen, title: 'Stock', path: 'stock' },
   {

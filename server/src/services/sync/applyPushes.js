@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { prefetchOperation, PushProcessor, RecordsNotLoadedError, RuleError } from '@roadtill/core';
+import { prefetchDayCloses, prefetchOperation, PushProcessor, RecordsNotLoadedError, RuleError } from '@roadtill/core';
 import { isDataError } from '../database/errors.js';
 import { mapInTimeSlices } from './timeSlices.js';
 
@@ -10,8 +10,9 @@ function logOperationError(logger, error, { id, type }) {
   logger.error({ err: error, operationId: id, type }, 'Operation failed unexpectedly');
 }
 
-function prefetchWithNested(operation, records) {
+function prefetchWithNested(operation, actorId, records) {
   prefetchOperation(operation, records);
+  prefetchDayCloses(operation, actorId, records);
   if (operation.type !== 'review.post' || !operation.payload) return;
   const nestedOperations = records.get('reviewItems', operation.payload.id)?.operations ?? [];
   for (const nested of nestedOperations) {
@@ -19,11 +20,12 @@ function prefetchWithNested(operation, records) {
   }
 }
 
-function prefetchOperations({ session, logger }, operations) {
+function prefetchPushes({ session, logger }, pushes) {
+  const entries = pushes.flatMap(({ actorId, operations }) => operations.map((operation) => ({ actorId, operation })));
   return session.prefetch((records) => {
-    for (const operation of operations) {
+    for (const { actorId, operation } of entries) {
       try {
-        prefetchWithNested(operation, records);
+        prefetchWithNested(operation, actorId, records);
       } catch (error) {
         // Prefetching only saves queries, so an error in it must not fail the other operations.
         logOperationError(logger, error, operation);
@@ -39,7 +41,7 @@ async function processOperation(context, operation) {
     } catch (error) {
       if (!(error instanceof RecordsNotLoadedError)) throw error;
       // Besides the missing record, this follows references through records that earlier operations created.
-      await prefetchOperations(context, [operation]);
+      await prefetchPushes(context, [{ actorId: context.actorId, operations: [operation] }]);
     }
   }
 }
@@ -79,7 +81,7 @@ async function applyPush({ session, logger, isolatesOperations }, { actorId, dev
     createId: randomUUID,
     onUnexpectedError: (error, operation) => logOperationError(logger, error, operation),
   });
-  const context = { session, logger, processor };
+  const context = { session, logger, processor, actorId };
   const applyOne = isolatesOperations ? processAndFlushOperation : processOperation;
   const sortedOperations = operations.toSorted((left, right) => left.sequence - right.sequence);
   const results = await mapInTimeSlices(sortedOperations, (operation) => applyOne(context, operation));
@@ -95,8 +97,7 @@ async function applyPush({ session, logger, isolatesOperations }, { actorId, dev
  */
 export async function applyPushes(context, pushes) {
   const { session } = context;
-  const operations = pushes.flatMap((push) => push.operations);
-  await prefetchOperations(context, operations);
+  await prefetchPushes(context, pushes);
   const resultLists = [];
   let unflushedCount = 0;
   for (const push of pushes) {

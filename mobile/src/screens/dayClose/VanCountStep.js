@@ -1,0 +1,44 @@
+import { formatCount, listEnteredLines, upsertStockLines } from '@roadtill/core';
+import { useState } from 'react';
+import { Button, Screen, Text } from '../../components/index.js';
+import { useRecordView } from '../../store/index.js';
+import { assertValidCount, StockLineList, WarehouseField } from '../stock/index.js';
+
+export function VanCountStep({ storedDraft: { draft, updateDraft }, warehouses, onDone }) {
+  const records = useRecordView();
+  const [filter, setFilter] = useState('held');
+  const countedLines = listEnteredLines('count', draft.lines);
+
+  function finishCount() {
+    assertValidCount(countedLines, records);
+    onDone();
+  }
+
+  const header = (
+    <>
+      {warehouses.some(({ id }) => id !== draft.warehouseId) && (
+        <WarehouseField
+          size="small"
+          warehouses={warehouses}
+          value={draft.warehouseId}
+          onChange={(warehouseId) => updateDraft(() => ({ warehouseId }))}
+        />
+      )}
+      <Text variant="caption">Count what you can sell. Products left blank keep their level.</Text>
+    </>
+  );
+  const footer = <Button title="Done" amount={formatCount(countedLines.length, 'product')} onPress={finishCount} />;
+
+  return (
+    <Screen title="Van count" scroll={false} footer={footer}>
+      <StockLineList
+        kind="count"
+        draft={draft}
+        filter={filter}
+        header={header}
+        onFilterChange={setFilter}
+        onLineChange={(line) => updateDraft(({ lines }) => ({ lines: upsertStockLines(lines, [line]) }))}
+      />
+    </Screen>
+  );
+}
