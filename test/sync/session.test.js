@@ -30,6 +30,14 @@ describe('a 401', () => {
     assert.deepEqual([getStatus(fixture), fixture.state.sync.pendingCount], ['ready', 1]);
   });
 
+  it('on the live connection signs a deactivated user out at once', async (context) => {
+    const fixture = await SyncFixture.start(context);
+    fixture.updateRep({ active: false });
+    for (const socket of fixture.server.sockets) socket.onclose({ code: 4401 });
+    await waitUntil(() => getStatus(fixture) !== 'ready');
+    assert.equal(getStatus(fixture), 'signedOut');
+  });
+
   it('signs a deactivated user out with the reason, and keeps the queue', async (context) => {
     const fixture = await SyncFixture.start(context);
     await fixture.commitBeforeUserChange(fixture.buildSale(5), { active: false });

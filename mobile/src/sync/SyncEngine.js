@@ -34,6 +34,8 @@ export class SyncEngine {
       http: services.http,
       session,
       onNudge: (timestamp) => this.handleNudge(timestamp),
+      // A sync run refreshes the token, or finds that the session has ended.
+      onTokenRefused: () => this.requestSync(),
     });
   }
 

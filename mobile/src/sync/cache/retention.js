@@ -1,4 +1,4 @@
-import { COLLECTIONS, compareStrings } from '@roadtill/core';
+import { CLOSED_CASE_RETENTION_DAYS, COLLECTIONS, compareStrings } from '@roadtill/core';
 import { subtractDays } from '../time.js';
 import { ChangeSet, HISTORY_TIER, WORKING_TIER } from './ChangeSet.js';
 import {
@@ -37,6 +37,12 @@ export function isAlwaysCached(collection, record) {
     record.unallocated > 0 ||
     record.readAt === null
   );
+}
+
+function getRecentDayCount(collection, record, userId) {
+  if (collection === 'cases') return CLOSED_CASE_RETENTION_DAYS;
+  const isOthersDocument = HISTORY_COLLECTIONS.has(collection) && (record.repId ?? record.userId) !== userId;
+  return isOthersDocument ? RECENT_DAYS_OF_OTHERS : RECENT_DAYS;
 }
 
 /** An order and its invoice are only useful together. */
@@ -87,16 +93,14 @@ function pruneHistories(changeSet, { records, userId, now }) {
 export function planPruning({ records, userId, now, isPinned }) {
   const changeSet = new ChangeSet();
   const fromByCustomer = pruneHistories(changeSet, { records, userId, now });
-  const ownCutoff = subtractDays(now, RECENT_DAYS);
-  const othersCutoff = subtractDays(now, RECENT_DAYS_OF_OTHERS);
 
   function chooseTier({ collection, record }) {
     if (!record) return null;
-    const isHistoryDocument = HISTORY_COLLECTIONS.has(collection);
-    const cutoff = isHistoryDocument && (record.repId ?? record.userId) !== userId ? othersCutoff : ownCutoff;
+    const cutoff = subtractDays(now, getRecentDayCount(collection, record, userId));
     const isRecent = record.updatedAt >= cutoff || record.date >= cutoff;
     if (isRecent || isAlwaysCached(collection, record) || isPinned(collection, record.id)) return WORKING_TIER;
-    return isHistoryDocument && record.date >= fromByCustomer.get(record.customerId) ? HISTORY_TIER : null;
+    const isInHistory = HISTORY_COLLECTIONS.has(collection) && record.date >= fromByCustomer.get(record.customerId);
+    return isInHistory ? HISTORY_TIER : null;
   }
 
   for (const collection of Object.keys(COLLECTIONS).filter((name) => !PERMANENT_COLLECTIONS.has(name))) {
