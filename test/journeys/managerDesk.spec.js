@@ -18,9 +18,14 @@ async function addSaleWithFreeUnit(company) {
   await company.addPayment({ customer, amount: 4 });
 }
 
-test('Overview follows the day’s trade live, and keeps it offline', async ({ company, openDevice }) => {
+test('Overview shows the field live, and keeps the day’s trade offline', async ({ company, openDevice, server }) => {
+  await server.dependencies.database.models.Session.update(
+    { lastSyncAt: new Date(server.dependencies.clock.now() - 5.5 * HOUR_MS) },
+    { where: { companyId: company.id, userId: company.rep.id } },
+  );
   const phone = await openDevice(company.manager);
   const { page } = phone;
+  await expect(page.getByText('5 hours', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Sold today $0.00' })).toBeVisible();
 
   await addSaleWithFreeUnit(company);
@@ -33,15 +38,6 @@ test('Overview follows the day’s trade live, and keeps it offline', async ({ c
     await expect(phone.page.getByRole('button', { name })).toBeVisible();
   }
   await expectAccessible(phone.page);
-});
-
-test('Overview names a phone that has not synced', async ({ company, openDevice, server }) => {
-  await server.dependencies.database.models.Session.update(
-    { lastSyncAt: new Date(server.dependencies.clock.now() - 5.5 * HOUR_MS) },
-    { where: { companyId: company.id, userId: company.rep.id } },
-  );
-  const { page } = await openDevice(company.manager);
-  await expect(page.getByText('5 hours', { exact: true })).toBeVisible();
 });
 
 test('a Manager reads sales by customer and exports them', async ({ company, openDevice }) => {

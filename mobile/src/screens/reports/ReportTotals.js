@@ -1,4 +1,5 @@
 import { listReportMeasures } from '@roadtill/core';
+import { View } from 'react-native';
 import { Card, Divider, KeyValueList, Stat } from '../../components/index.js';
 import { useFormatters } from '../../store/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
@@ -24,14 +25,17 @@ export function ReportTotals({ report, totals }) {
   return (
     <Card style={styles.wideCard}>
       <Stat variant="figure" {...mainStat} style={styles.mainStat} />
-      {otherStats.map((stat) => (
-        <Stat key={stat.label} {...stat} />
-      ))}
+      <View style={styles.otherStats}>
+        {otherStats.map((stat) => (
+          <Stat key={stat.label} {...stat} />
+        ))}
+      </View>
     </Card>
   );
 }
 
 const useStyles = createStyles(() => ({
-  wideCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: 32, paddingHorizontal: 20 },
-  mainStat: { flexGrow: 1 },
+  wideCard: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', paddingHorizontal: 20 },
+  mainStat: { flexGrow: 1, paddingRight: 20 },
+  otherStats: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: 28, rowGap: 12 },
 }));

@@ -141,6 +141,8 @@ test('another company’s ledgers are empty', async () => {
 
 describe('an export larger than the socket’s buffers', { timeout: 60_000 }, () => {
   const PRODUCT_COUNT = 10_000;
+  const OPEN_CURSORS_SQL = `FROM pg_stat_activity
+    WHERE datname = current_database() AND query LIKE 'FETCH%' AND xact_start IS NOT NULL`;
   let shop;
 
   before(async () => {
@@ -160,8 +162,7 @@ describe('an export larger than the socket’s buffers', { timeout: 60_000 }, ()
   }
 
   async function countOpenCursors() {
-    const sql = `SELECT count(*)::integer FROM pg_stat_activity
-      WHERE datname = current_database() AND query LIKE 'FETCH%' AND xact_start IS NOT NULL`;
+    const sql = `SELECT count(*)::integer ${OPEN_CURSORS_SQL}`;
     return (await selectRows(server.database, sql))[0].count;
   }
 
@@ -176,6 +177,12 @@ describe('an export larger than the socket’s buffers', { timeout: 60_000 }, ()
       server.logEntries.filter(({ err }) => err),
       [],
     );
+  });
+
+  test('fails visibly when its database connection is lost', async () => {
+    const response = await startDownload();
+    await server.database.query(`SELECT pg_terminate_backend(pid) ${OPEN_CURSORS_SQL}`);
+    await assert.rejects(response.toArray(), { code: 'ECONNRESET' });
   });
 
   test('shows the data as it was at its start', async () => {

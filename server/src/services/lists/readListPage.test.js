@@ -127,6 +127,13 @@ describe('visibility', () => {
     assert.deepEqual(customer, pulled.get('customers', customer.id));
   });
 
+  test('a rep sees only the stock documents of their own warehouses', async () => {
+    const shop = await CompanyFixture.create(server);
+    await shop.addProduct();
+    await shop.addProduct({ warehouseId: await shop.addWarehouse() });
+    assert.deepEqual(getNumbers(await getPage(shop.rep, 'stockDocuments')), ['RCV-000001']);
+  });
+
   test('no list shows another company’s records', async () => {
     const other = await CompanyFixture.create(server);
     const pages = await Promise.all(LIST_DEFINITIONS.map(({ name }) => getPage(other.admin, name)));
