@@ -82,7 +82,7 @@ export function MapSketch({ pins, path, position, framedPoints, isZoomable, empt
   }
 
   return (
-    <View style={[StyleSheet.absoluteFill, styles.ground]} onLayout={handleLayout}>
+    <View testID="map-sketch" style={[StyleSheet.absoluteFill, styles.ground]} onLayout={handleLayout}>
       {viewport && (
         // On Android a Sheet is outside the app's gesture root.
         <GestureHandlerRootView>
