@@ -1,3 +1,5 @@
+import { BottomTabBarHeightCallbackContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { View } from 'react-native';
 import { CountBadge, Icon, Text, Touchable } from '../components/index.js';
 import { createStyles, useTheme } from '../theme/index.js';
@@ -34,6 +36,7 @@ function Tab({ entry, count, isSelected, onPress }) {
 
 export function TabBar({ state, navigation, insets }) {
   const styles = useStyles();
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   const menu = useMenu();
   const counts = useMenuCounts();
   const moreCount = listMoreGroups(menu)
@@ -41,7 +44,11 @@ export function TabBar({ state, navigation, insets }) {
     .reduce((total, { name }) => total + (counts[name] ?? 0), 0);
 
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}>
+    <View
+      role="tablist"
+      onLayout={(event) => reportHeight(event.nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, 8) }]}
+    >
       {menu.tabs.map((entry) => (
         <Tab
           key={entry.name}

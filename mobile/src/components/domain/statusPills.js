@@ -1,18 +1,20 @@
-import { FLAG_LABELS, INVOICE_STATE_LABELS, isInvoiceOverdue, ORDER_STATE_LABELS } from '@roadtill/core';
+import {
+  CASE_STATUS_LABELS,
+  FLAG_LABELS,
+  INVOICE_STATE_LABELS,
+  isInvoiceOverdue,
+  ORDER_STATE_LABELS,
+} from '@roadtill/core';
 import { useDocumentSyncState, useToday } from '../../store/index.js';
 import { StatusPill } from '../base/StatusPill.js';
 
 const ORDER_TONES = { draft: 'neutral', confirmed: 'info', invoiced: 'success', cancelled: 'danger' };
 const INVOICE_TONES = { open: 'neutral', partial: 'attention', paid: 'success', reversed: 'info' };
 
-const CASE_PILLS = {
-  open: { label: 'Open', tone: 'attention' },
-  in_progress: { label: 'In progress', tone: 'info' },
-  closed: { label: 'Closed', tone: 'neutral' },
-};
+const CASE_TONES = { open: 'attention', in_progress: 'info', closed: 'neutral' };
 
 export function CaseStatusPill({ status }) {
-  return <StatusPill {...CASE_PILLS[status]} />;
+  return <StatusPill label={CASE_STATUS_LABELS[status]} tone={CASE_TONES[status]} />;
 }
 
 export function OrderStatusPill({ order }) {

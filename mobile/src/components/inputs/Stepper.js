@@ -1,6 +1,7 @@
 import { addDecimals, LIMITS, QUANTITY_DECIMALS } from '@roadtill/core';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
+import { useToast } from '../../hooks/index.js';
 import { createStyles } from '../../theme/index.js';
 import { Text } from '../base/Text.js';
 import { IconButton } from '../buttons/IconButton.js';
@@ -18,6 +19,15 @@ function parseQuantity(text, { min, max, maxDecimals, maxMessage }) {
   if (quantity > max) return { error: maxMessage ?? `Enter at most ${formatNumberText(max)}.` };
   if (quantity < min) return { error: `Enter at least ${formatNumberText(min)}.` };
   return { quantity };
+}
+
+/** Calls the previous render's `onDetach` when the row is unmounted, or recycled for another `itemKey`. */
+function useDetachEffect(itemKey, onDetach) {
+  const onDetachRef = useRef(onDetach);
+  useEffect(() => () => onDetachRef.current(), [itemKey]);
+  useEffect(() => {
+    onDetachRef.current = onDetach;
+  });
 }
 
 /**
@@ -39,12 +49,21 @@ export function Stepper({
   disabled = false,
 }) {
   const styles = useStyles();
+  const toast = useToast();
+  const inputRef = useRef(null);
   const [typed, setTyped] = useState(null);
   // Typed text is dropped when the owner sets another value, or a list recycles this row for another item.
   const current = typed?.label === label && typed.value === value ? typed : { text: formatNumberText(value) };
   const isCollapsed = isCollapsible && value === 0 && current !== typed;
   const blockingMessage = current.isZeroPending ? 'Check the quantity, then try again.' : current.error;
   useReportInputError(blockingMessage && `${label}: ${blockingMessage}`);
+
+  useDetachEffect(label, () => {
+    inputRef.current?.blur();
+    if (current.isZeroPending) onChange(0);
+    if (current.error)
+      toast.showError(`${label}: “${current.text}” was not used. It stays at ${formatNumberText(value)}.`);
+  });
 
   function handleChangeText(text) {
     const { quantity, error } = parseQuantity(text, { min, max, maxDecimals, maxMessage });
@@ -80,6 +99,7 @@ export function Stepper({
               onPress={() => stepBy(-1)}
             />
             <TextInput
+              ref={inputRef}
               aria-label={`Quantity of ${label}`}
               aria-invalid={Boolean(current.error)}
               inputMode={maxDecimals > 0 ? 'decimal' : 'numeric'}

@@ -34,7 +34,8 @@ export function Screen({
   const styles = useStyles();
   const { isWide } = useTheme();
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWide;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isAboveTabBar = tabBarHeight !== undefined && !isWide;
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
   const [footerHeight, setFooterHeight] = useState(0);
   const isCentered = width === 'narrow';
@@ -73,10 +74,12 @@ export function Screen({
             >
               <View style={widthStyle}>{children}</View>
             </KeyboardAwareScrollView>
-            <KeyboardStickyView offset={{ opened: bottomInset }}>{footerBar}</KeyboardStickyView>
+            <KeyboardStickyView offset={{ opened: isAboveTabBar ? tabBarHeight : bottomInset }}>
+              {footerBar}
+            </KeyboardStickyView>
           </>
         ) : (
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.fill}>
             <View
               style={[
                 styles.fill,
