@@ -76,7 +76,8 @@ const CSS_BY_PAPER = {
 }`,
   // A thermal head prints black only.
   roll: `
-body { --ink: #000; --muted: #000; --rule: #000; --accent: #000; --tint: none; --band: none; font-size: 9pt; }
+body { --ink: #000; --muted: #000; --rule: #000; --accent: #000; --tint: none; --band: none; }
+body { padding: 0 1px; font-size: 9pt; }
 header, .parties { flex-direction: column; align-items: stretch; gap: 0.7em; }
 header { padding-bottom: 0.8em; border-bottom-width: 1px; text-align: center; }
 h1 { font-size: 1.4em; }

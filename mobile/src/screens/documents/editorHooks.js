@@ -33,12 +33,17 @@ export function useValueBeforeSubmit(form, value) {
 // A draft is a second copy of what the form holds, so failing to store or read one is not reported.
 const ignoreDraftError = () => {};
 
-/** Stores the values of `form` while it is open, and restores them after the app was killed. */
+/** Stores the values of `form` while it is open, and restores them after the app was killed. Returns whether it did. */
 export function useFormDraft({ watch, reset }, draftKey) {
   const { drafts } = useClient();
+  const [isRestored, setIsRestored] = useState(false);
   useEffect(() => {
     let hasEdits = false;
-    const restoreValues = (values) => values && !hasEdits && reset(values, { keepDefaultValues: true });
+    function restoreValues(values) {
+      if (!values || hasEdits) return;
+      reset(values, { keepDefaultValues: true });
+      setIsRestored(true);
+    }
     drafts.load(draftKey).then(restoreValues, ignoreDraftError);
     const subscription = watch((values, { name }) => {
       if (!name) return;
@@ -50,4 +55,5 @@ export function useFormDraft({ watch, reset }, draftKey) {
       drafts.remove(draftKey).catch(ignoreDraftError);
     };
   }, [drafts, draftKey, watch, reset]);
+  return isRestored;
 }

@@ -31,6 +31,16 @@ function buildSchema(invoices, formatMoney) {
   return z.object(Object.fromEntries(entries));
 }
 
+// A component of its own, so that a keystroke does not render every invoice's field again.
+function RemainderRow({ amount, control }) {
+  const { formatMoney } = useFormatters();
+  const typedTotal = sumAmounts(useWatch({ control }));
+  const remainder = subtractDecimals(amount, typedTotal);
+  if (amount === 0) return <KeyValueRow label="Payment" value={formatMoney(typedTotal)} />;
+  if (remainder >= 0) return <KeyValueRow label="Stays on account" value={formatMoney(remainder)} />;
+  return <KeyValueRow label="More than the payment" value={formatMoney(negateDecimal(remainder))} tone="danger" />;
+}
+
 /** Lets the user split `amount` over the invoices of `plan`. `onApply` receives the amounts by invoice id, and their sum. */
 export function AllocationSheet({ amount, plan, onApply, onClose }) {
   const { formatAmount, formatMoney, formatShortDate } = useFormatters();
@@ -46,20 +56,11 @@ export function AllocationSheet({ amount, plan, onApply, onClose }) {
       onClose();
     },
   });
-  const typedTotal = sumAmounts(useWatch({ control: form.control }));
-
-  function describeRemainder() {
-    if (amount === 0) return { label: 'Payment', value: formatMoney(typedTotal) };
-    const remainder = subtractDecimals(amount, typedTotal);
-    return remainder < 0
-      ? { label: 'More than the payment', value: formatMoney(negateDecimal(remainder)), tone: 'danger' }
-      : { label: 'Stays on account', value: formatMoney(remainder) };
-  }
 
   const footer = (
     <Form form={form}>
       <FormError />
-      <KeyValueRow {...describeRemainder()} />
+      <RemainderRow amount={amount} control={form.control} />
       <ButtonRow>
         <Button kind="secondary" title="Clear all" onPress={() => form.reset(blankAmounts)} />
         <Button title="Done" onPress={form.submit} />

@@ -6,7 +6,8 @@ import { useFormatters } from '../../store/index.js';
 export function PayerField({ customer, isLocked, onChange }) {
   const { formatMoney } = useFormatters();
   const field = useFormField('customerId');
-  const [isPicking, setIsPicking] = useState(!customer);
+  // Null until the user opens or closes the picker, so that a restored draft's customer closes it.
+  const [isPicking, setIsPicking] = useState(null);
 
   const describeCustomer = ({ name, code, address, balance }) => ({
     leading: <Avatar name={name} />,
@@ -30,7 +31,7 @@ export function PayerField({ customer, isLocked, onChange }) {
         </Text>
       )}
       <CustomerPicker
-        isOpen={isPicking}
+        isOpen={isPicking ?? !customer}
         title="Who is paying?"
         describeRecord={describeCustomer}
         onSelect={selectCustomer}

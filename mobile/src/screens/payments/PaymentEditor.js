@@ -2,7 +2,6 @@ import { findOpenInvoices, negateDecimal, subtractDecimals } from '@roadtill/cor
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
-  Banner,
   FilterPills,
   FormMoneyField,
   FormScreen,
@@ -15,6 +14,7 @@ import { useGeofence } from '../../location/index.js';
 import { useClient, useFormatters, useRecordView, useToday } from '../../store/index.js';
 import { AccountCreditBanner } from '../customers/AccountCreditBanner.js';
 import { useEditorRecords, useFormDraft, useValueBeforeSubmit } from '../documents/editorHooks.js';
+import { EditorNotice } from '../documents/EditorNotice.js';
 import { AllocationSheet } from './AllocationSheet.js';
 import { FormJournalField } from './JournalField.js';
 import { PayerField } from './PayerField.js';
@@ -31,7 +31,7 @@ export function PaymentEditor({ defaultValues, invoiceId, fixOperation, draftKey
   const allocationSheet = useDisclosure();
   const records = useEditorRecords(useRecordView(), fixOperation);
   const form = useAppForm({ schema: paymentFormSchema, defaultValues, onSubmit: recordPayment });
-  useFormDraft(form, draftKey);
+  const isRestored = useFormDraft(form, draftKey);
 
   const fieldNames = ['customerId', 'amount', 'preset', 'manualAmounts'];
   const [customerId, typedAmount, presetValue, manualAmounts] = useWatch({ control: form.control, name: fieldNames });
@@ -82,9 +82,7 @@ export function PaymentEditor({ defaultValues, invoiceId, fixOperation, draftKey
       summary={customer && renderBalanceAfter()}
     >
       {geofenceNotice}
-      {fixOperation?.error && (
-        <Banner tone="attention" title="The office refused this" message={fixOperation.error.message} />
-      )}
+      <EditorNotice fixOperation={fixOperation} isRestored={isRestored} />
       <PayerField
         customer={customer}
         isLocked={Boolean(defaultValues.customerId)}

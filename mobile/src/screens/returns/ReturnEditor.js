@@ -16,6 +16,7 @@ import { useGeofence } from '../../location/index.js';
 import { useClient, useCompany, useFormatters, useRecord, useUser } from '../../store/index.js';
 import { useApproval } from '../approvals/index.js';
 import { useFormDraft, useValueBeforeSubmit } from '../documents/editorHooks.js';
+import { EditorNotice } from '../documents/EditorNotice.js';
 import { commitWithApproval } from '../orders/commitWithApproval.js';
 import {
   formatReason,
@@ -64,7 +65,7 @@ export function ReturnEditor({ invoice: currentInvoice, order, fixOperation, onC
   const blankValues = getBlankReturnValues({ id: useNewId(), warehouseId: warehouseIds[0] ?? null });
   const defaultValues = fixOperation ? getQueuedReturnValues(fixOperation.payload) : blankValues;
   const form = useAppForm({ schema: returnFormSchema, defaultValues, onSubmit: recordReturn });
-  useFormDraft(form, draftKey);
+  const isRestored = useFormDraft(form, draftKey);
   const formValues = useWatch({ control: form.control });
   const invoice = useValueBeforeSubmit(form, currentInvoice);
   const pricedReturn = priceReturn({ invoice, order, returnLines: listReturnLines(order, formValues), currency });
@@ -98,9 +99,7 @@ export function ReturnEditor({ invoice: currentInvoice, order, fixOperation, onC
       summary={<ReturnTotals pricedReturn={pricedReturn} taxRate={order.taxRate} />}
     >
       {geofenceNotice}
-      {fixOperation?.error && (
-        <Banner tone="attention" title="The office refused this" message={fixOperation.error.message} />
-      )}
+      <EditorNotice fixOperation={fixOperation} isRestored={isRestored} />
       <CustomerCard
         customer={customer}
         subtitle={joinDetails(invoice.number, formatDate(invoice.date))}
