@@ -1,1 +1,3 @@
-export {};
+export * from './describeImportRow.js';
+export * from './importKinds.js';
+export * from './importRows.js';

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import {
+  customerFieldsSchema,
+  CUSTOMERS_BY_CODE_KEY,
+  pickChangedFields,
+  productFieldsSchema,
+  PRODUCTS_BY_SKU_KEY,
+  toLookupKey,
+} from '@roadtill/core';
+import { z } from 'zod';
+
+const NEW_PRODUCT_DEFAULTS = { uom: 'unit', taxable: true };
+
+function planAddition(type, fields) {
+  return { status: 'added', after: fields, operation: { type, payload: { id: randomUUID(), ...fields } } };
+}
+
+function planUpdate(type, record, fields) {
+  const label = `${record.code ?? record.sku} · ${record.name}`;
+  const after = pickChangedFields(record, fields);
+  if (Object.keys(after).length === 0) return { status: 'unchanged', label };
+  const before = Object.fromEntries(Object.keys(after).map((name) => [name, record[name]]));
+  return { status: 'changed', label, before, after, operation: { type, payload: { id: record.id, ...after } } };
+}
+
+function isContainedAddress(address, storedAddress) {
+  const storedParts = storedAddress.split(/[,\n]/).map(toLookupKey);
+  return address.split(/[,\n]/).every((part) => storedParts.includes(toLookupKey(part)));
+}
+
+function planCustomer({ code, isAddressPartial, ...fields }, records) {
+  const [customer] = records.find(CUSTOMERS_BY_CODE_KEY, toLookupKey(code));
+  if (!customer) {
+    if (!fields.name) return { status: 'refused', message: 'A new customer needs a name.' };
+    return planAddition('customer.save', { code, ...fields });
+  }
+  // A blank street beside a filled city must not shorten the stored address.
+  if (isAddressPartial && fields.address && isContainedAddress(fields.address, customer.address)) delete fields.address;
+  return planUpdate('customer.save', customer, fields);
+}
+
+function planProduct({ sku, ...fields }, records) {
+  const [product] = records.find(PRODUCTS_BY_SKU_KEY, toLookupKey(sku));
+  if (product) return planUpdate('product.save', product, fields);
+  const missingName = ['name', 'price'].find((name) => fields[name] === undefined);
+  if (missingName) return { status: 'refused', message: `A new product needs a ${missingName}.` };
+  return planAddition('product.save', { sku, ...NEW_PRODUCT_DEFAULTS, ...fields });
+}
+
+function createSavePlanner({ schema, index, keyField, planRow }) {
+  return {
+    schema,
+    async planRows(rows, { session }) {
+      await session.prefetch((records) => rows.forEach((row) => records.find(index, toLookupKey(row[keyField]))));
+      return rows.map((row) => planRow(row, session.records));
+    },
+  };
+}
+
+export const customerPlanner = createSavePlanner({
+  schema: customerFieldsSchema.partial({ name: true }).extend({ isAddressPartial: z.boolean().optional() }),
+  index: CUSTOMERS_BY_CODE_KEY,
+  keyField: 'code',
+  planRow: planCustomer,
+});
+
+export const productPlanner = createSavePlanner({
+  schema: productFieldsSchema.partial({ name: true, uom: true, price: true, taxable: true }),
+  index: PRODUCTS_BY_SKU_KEY,
+  keyField: 'sku',
+  planRow: planProduct,
+});
