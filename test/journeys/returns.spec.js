@@ -79,7 +79,7 @@ test('a return that the office got to first is lowered from the sync queue', asy
   });
   await phone.setAirplaneMode(false);
 
-  await getButton(page, 'Sync status: 1 failed').click();
+  await getButton(page, 'Open the Sync queue').click();
   await getButton(page, /^Fix/).click();
   await expect(getVisibleText(page, /3 of 5 left to return/)).toBeVisible();
   await recordReturn(page, { qty: '3' });

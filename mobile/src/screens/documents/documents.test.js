@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { screen } from '@testing-library/react-native';
 import { MemoryServer } from '../../../../test/support/MemoryServer.js';
 import { pressButton } from '../../../test/interactions.js';
 import { createSignedInDevice, renderApp } from '../../../test/renderApp.js';
@@ -19,6 +20,7 @@ async function openQueuedInvoice() {
   ]);
   await device.shutDown();
   const app = await renderApp({ device, screenName: 'Document', params: { collection: 'invoices', id: invoiceId } });
+  await screen.findByLabelText('Invoice preview');
   return { ...app, orderId: order.id };
 }
 

@@ -8,7 +8,6 @@ import {
   Form,
   FormError,
   FormMoneyField,
-  joinDetails,
   KeyValueRow,
   Row,
   Sheet,
@@ -77,12 +76,11 @@ export function AllocationSheet({ amount, plan, onApply, onClose }) {
     >
       <Form form={form}>
         {plan.invoices.map(({ id, number, residual, dueDate }) => (
-          <Row key={id} gap={12} align="flex-start">
+          <Row key={id} gap={12}>
             <Stack gap={0} flex={1}>
               <Text variant="strong">{number}</Text>
-              <Text variant="caption">
-                {joinDetails(`${formatMoney(residual)} open`, `due ${formatShortDate(dueDate)}`)}
-              </Text>
+              <Text variant="caption">{`${formatMoney(residual)} open`}</Text>
+              <Text variant="caption">{`Due ${formatShortDate(dueDate)}`}</Text>
             </Stack>
             <Stack style={styles.field}>
               <FormMoneyField

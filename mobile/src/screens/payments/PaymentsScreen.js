@@ -1,8 +1,9 @@
 import { PAYMENT_LIST } from '@roadtill/core';
-import { HeaderAction } from '../../components/index.js';
+import { Button, HeaderAction } from '../../components/index.js';
 import { useNameLookup, useScreenLink } from '../../hooks/index.js';
 import { DocumentListScreen } from '../../lists/index.js';
 import { useFormatters } from '../../store/index.js';
+import { useTheme } from '../../theme/index.js';
 import { useDocumentColumns } from '../documents/useDocumentColumns.js';
 import { PaymentStatusPill } from './PaymentStatusPill.js';
 
@@ -10,9 +11,10 @@ const RECORD_FILTERS = [
   { name: 'journalId', collection: 'journals', label: 'Journal', allLabel: 'All journals', icon: 'wallet' },
 ];
 
-export function PaymentsScreen({ navigation }) {
+export function PaymentsScreen({ navigation, route }) {
   const takePayment = useScreenLink()('PaymentEditor');
   const getJournalName = useNameLookup('journals');
+  const { isWide } = useTheme();
   const { formatMoney } = useFormatters();
   const { leadingColumns, stateColumn, renderDocumentRow } = useDocumentColumns({
     collection: 'payments',
@@ -24,9 +26,12 @@ export function PaymentsScreen({ navigation }) {
     <DocumentListScreen
       list={PAYMENT_LIST}
       pluralNoun="payments"
-      searchPlaceholder="Number, customer or reference"
-      recordFilters={RECORD_FILTERS}
-      actions={takePayment && <HeaderAction kind="primary" icon="add" title="New payment" onPress={takePayment} />}
+      searchPlaceholder={isWide ? 'Number, customer or reference' : undefined}
+      recordFilters={isWide || route.params?.journalId ? RECORD_FILTERS : undefined}
+      footer={!isWide && takePayment && <Button icon="add" title="New payment" onPress={takePayment} />}
+      actions={
+        isWide && takePayment && <HeaderAction kind="primary" icon="add" title="New payment" onPress={takePayment} />
+      }
       onRowPress={({ id }) => navigation.navigate('Payment', { paymentId: id })}
       renderRow={(payment) => renderDocumentRow(payment, { value: formatMoney(payment.amount) })}
       columns={[

@@ -1,6 +1,6 @@
-import { Button, Columns, joinDetails, Screen, Section, Timeline } from '../../components/index.js';
+import { Button, Columns, EmptyState, joinDetails, Screen, Section, Timeline } from '../../components/index.js';
 import { useName, useNameLookup, useScreenLink } from '../../hooks/index.js';
-import { useDocument, useFormatters } from '../../store/index.js';
+import { useDocument, useDocumentSyncState, useFormatters, useRecord } from '../../store/index.js';
 import { AllocationsSection } from '../documents/AllocationsSection.js';
 import { DocumentSummary } from '../documents/DocumentSummary.js';
 import { UnloadedDocumentScreen } from '../documents/UnloadedDocumentScreen.js';
@@ -57,8 +57,28 @@ function CreditNoteDetail({ creditNote, records }) {
   );
 }
 
-export function CreditNoteScreen({ route }) {
-  const query = useDocument('creditNotes', route.params.creditNoteId);
+function LoadedCreditNote({ id }) {
+  const query = useDocument('creditNotes', id);
   if (!query.record) return <UnloadedDocumentScreen noun="credit note" query={query} />;
   return <CreditNoteDetail creditNote={query.record} records={query.records} />;
+}
+
+export function CreditNoteScreen({ navigation, route }) {
+  const { creditNoteId } = route.params;
+  const creditNote = useRecord('creditNotes', creditNoteId);
+  const isQueued = useDocumentSyncState('creditNotes', creditNoteId) !== 'synced';
+  if (creditNote || !isQueued) return <LoadedCreditNote id={creditNoteId} />;
+
+  // A queued return has no credit note once newer data leaves too little to return.
+  return (
+    <Screen width="full">
+      <EmptyState
+        icon="alert-circle"
+        tone="attention"
+        title="This return needs a fix"
+        message="Its invoice has changed since you recorded it. The return is kept in the Sync queue."
+        action={{ title: 'Open the Sync queue', onPress: () => navigation.navigate('SyncQueue') }}
+      />
+    </Screen>
+  );
 }

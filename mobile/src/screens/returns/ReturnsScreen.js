@@ -1,13 +1,15 @@
 import { CREDIT_NOTE_LIST } from '@roadtill/core';
-import { HeaderAction } from '../../components/index.js';
+import { Button, HeaderAction } from '../../components/index.js';
 import { useScreenLink } from '../../hooks/index.js';
 import { DocumentListScreen } from '../../lists/index.js';
 import { useFormatters } from '../../store/index.js';
+import { useTheme } from '../../theme/index.js';
 import { useDocumentColumns } from '../documents/useDocumentColumns.js';
 import { CreditNoteStatusPill } from './CreditNoteStatusPill.js';
 
 export function ReturnsScreen({ navigation }) {
   const startReturn = useScreenLink()('ReturnEditor');
+  const { isWide } = useTheme();
   const { formatMoney } = useFormatters();
   const { leadingColumns, stateColumn, renderDocumentRow } = useDocumentColumns({
     collection: 'creditNotes',
@@ -19,7 +21,10 @@ export function ReturnsScreen({ navigation }) {
     <DocumentListScreen
       list={CREDIT_NOTE_LIST}
       pluralNoun="returns"
-      actions={startReturn && <HeaderAction kind="primary" icon="add" title="New return" onPress={startReturn} />}
+      footer={!isWide && startReturn && <Button icon="add" title="New return" onPress={startReturn} />}
+      actions={
+        isWide && startReturn && <HeaderAction kind="primary" icon="add" title="New return" onPress={startReturn} />
+      }
       onRowPress={({ id }) => navigation.navigate('CreditNote', { creditNoteId: id })}
       renderRow={(creditNote) => renderDocumentRow(creditNote, { value: formatMoney(creditNote.total) })}
       columns={[
