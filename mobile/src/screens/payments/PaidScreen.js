@@ -1,18 +1,8 @@
 import { formatCount } from '@roadtill/core';
-import { StyleSheet } from 'react-native';
-import {
-  Avatar,
-  Button,
-  ButtonRow,
-  Card,
-  KeyValueList,
-  MissingRecordScreen,
-  Screen,
-  SyncStatePill,
-  Text,
-} from '../../components/index.js';
+import { Button, ButtonRow, Card, KeyValueList, MissingRecordScreen, Screen } from '../../components/index.js';
 import { useName, useScreenLink } from '../../hooks/index.js';
 import { useFormatters, useRecord } from '../../store/index.js';
+import { ConfirmationCard } from '../documents/ConfirmationCard.js';
 import { SyncFailureBanner } from '../documents/SyncFailureBanner.js';
 
 /** Follows a recorded payment, and offers its receipt. */
@@ -52,19 +42,15 @@ export function PaidScreen({ navigation, route }) {
   return (
     <Screen footer={footer}>
       <SyncFailureBanner collection="payments" id={paymentId} />
-      <Card style={styles.summary}>
-        <Avatar icon="checkmark" tone="success" size={64} />
-        <Text variant="figure">{formatMoney(payment.amount)}</Text>
-        <Text tone="secondary" align="center">{`Received from ${customer.name}`}</Text>
-        <SyncStatePill collection="payments" id={paymentId} />
-      </Card>
+      <ConfirmationCard
+        collection="payments"
+        id={paymentId}
+        amount={formatMoney(payment.amount)}
+        message={`Received from ${customer.name}`}
+      />
       <Card>
         <KeyValueList rows={rows} />
       </Card>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: 8, paddingVertical: 28 },
-});
