@@ -1,4 +1,5 @@
 import { RuleError } from '../common/RuleError.js';
+import { trackFailedOperation } from '../dayClose/trackOperation.js';
 import { clearFailure, FAILURES_BY_DOCUMENT, reportFailure, reportFlags } from '../review/reporting.js';
 import { applyOperation } from './applyOperation.js';
 import { COLLECTIONS } from './collections.js';
@@ -71,7 +72,11 @@ export class PushProcessor {
       outcome = applyOperation(operation, environment);
     } catch (cause) {
       const error = this.toRuleError(cause, operation);
-      if (isReviewed) reportFailure(createContext(), { definition, document, error });
+      if (isReviewed) {
+        const context = createContext();
+        reportFailure(context, { definition, document, error });
+        trackFailedOperation(context, definition);
+      }
       return createFailedResult(operation, error);
     }
     if (isReviewed) clearFailure(operation, document, environment);

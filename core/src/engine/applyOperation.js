@@ -1,6 +1,7 @@
 import { dequal } from 'dequal';
 import { RuleError } from '../common/RuleError.js';
 import { assertPermitted } from '../company/permissions.js';
+import { trackAppliedOperation } from '../dayClose/trackOperation.js';
 import { COLLECTIONS } from './collections.js';
 import { OperationContext } from './OperationContext.js';
 import { RecordOverlay } from './RecordOverlay.js';
@@ -62,6 +63,7 @@ export function applyOperation(operation, environment) {
   flagIfRenumbered(context, number);
   const flags = [...context.flagMessages.keys()];
   if (flags.length > 0) storeFlags(context, flags);
+  trackAppliedOperation(context, definition);
   records.commit();
   return { number, flags, flagMessages: [...context.flagMessages.values()] };
 }
