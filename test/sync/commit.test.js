@@ -56,6 +56,23 @@ describe('a commit', () => {
     assert.equal(fixture.state.queueItems[0].operation.createdAt, fixture.company.timestamp);
   });
 
+  it('is dated after the previous one, also on a slow clock', async (context) => {
+    const fixture = await startOffline(context);
+    fixture.device.clockOffsetMs = -86_400_000;
+    const [first] = await fixture.client.commit(fixture.buildPayment(1));
+    const [second] = await fixture.client.commit(fixture.buildPayment(2));
+    assert.ok(second.operation.createdAt > first.operation.createdAt);
+  });
+
+  it('is not dated by a clock that was far ahead and has been corrected', async (context) => {
+    const fixture = await startOffline(context);
+    fixture.device.clockOffsetMs = 86_400_000;
+    await fixture.client.commit(fixture.buildPayment(1));
+    fixture.device.clockOffsetMs = 0;
+    const [{ operation }] = await fixture.client.commit(fixture.buildPayment(2));
+    assert.equal(operation.createdAt, fixture.company.timestamp);
+  });
+
   it('leaves the readers of untouched collections as they are', async (context) => {
     const fixture = await startOffline(context);
     const getReaders = () => ['products', 'payments'].map(fixture.view.getCollectionReader);

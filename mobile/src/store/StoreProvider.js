@@ -14,7 +14,7 @@ function connectQueryClient(client, queryClient) {
   return client.store.subscribe((state, previous) => {
     const isReachable = ({ sync }) => sync.isOnline && !sync.error;
     const hasReconnected = isReachable(state) && !isReachable(previous);
-    if (state.session.userId !== previous.session.userId) queryClient.clear();
+    if (state.session.userId !== previous.session.userId) queryClient.resetQueries();
     else if (state.pulledAt !== previous.pulledAt || hasReconnected) queryClient.invalidateQueries();
   });
 }
@@ -27,9 +27,9 @@ export function StoreProvider({ services, children }) {
   useEffect(() => {
     client.start();
     return () => {
-      client.stop();
+      client.stop().then(() => queryClient.clear());
     };
-  }, [client]);
+  }, [client, queryClient]);
 
   return (
     <ServicesContext value={services}>

@@ -10,7 +10,7 @@ const KINDS_BY_COLLECTION = {
   cases: { icon: 'chatbubble-ellipses', screen: 'Case', idParam: 'caseId' },
   dayCloses: { icon: 'moon', screen: 'DayClose', idParam: 'dayCloseId' },
   products: { icon: 'cube' },
-  stockDocuments: { icon: 'cube' },
+  stockDocuments: { icon: 'cube', screen: 'StockDocument', idParam: 'documentId' },
   routes: { icon: 'map' },
   visits: { icon: 'location' },
 };

@@ -8,4 +8,9 @@ export const FIX_SCREENS_BY_TYPE = {
   'product.save': 'ProductEditor',
   'listedGroup.save': 'ListedGroupEditor',
   'promotion.save': 'PromotionEditor',
+  'stock.receive': 'StockEditor',
+  'stock.transfer': 'StockEditor',
+  'stock.count': 'StockEditor',
+  'stock.writeOff': 'StockEditor',
+  'dayClose.submit': 'DayCloseEditor',
 };

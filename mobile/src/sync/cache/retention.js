@@ -35,7 +35,8 @@ export function isAlwaysCached(collection, record) {
     OPEN_STATES.has(record.state ?? record.status) ||
     record.residual > 0 ||
     record.unallocated > 0 ||
-    record.readAt === null
+    record.readAt === null ||
+    record.isLatest === true
   );
 }
 

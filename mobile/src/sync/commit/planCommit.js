@@ -8,19 +8,11 @@ import {
 } from '@roadtill/core';
 import { getEntryId } from '../queue/entries.js';
 import { listVisibleEntries } from '../queue/settlement.js';
-import { getLatestTime } from '../time.js';
 import { replayEntry, restoreReferences } from '../view/replayEntry.js';
+import { getOperationTimes } from './operationTimes.js';
 import { planSteps } from './planSteps.js';
 import { ReferenceRecorder } from './ReferenceRecorder.js';
 import { TmpNumberIssuer } from './TmpNumberIssuer.js';
-
-/** A correction keeps the times of what it corrects, so a Monday sale that is fixed on Tuesday stays Monday's. */
-function getOperationTimes({ services, cache }, { type, predecessor, positionId }) {
-  if (positionId && predecessor?.operation.type === type) {
-    return { createdAt: predecessor.operation.createdAt, seenAt: predecessor.operation.seenAt };
-  }
-  return { createdAt: getLatestTime(services.clock.now().toISOString(), cache.timestamp), seenAt: cache.timestamp };
-}
 
 function buildOperation(replica, step) {
   const envelope = { id: replica.services.createId(), type: step.type, ...getOperationTimes(replica, step) };
