@@ -1,18 +1,8 @@
 import { formatCount } from '@roadtill/core';
-import { StyleSheet } from 'react-native';
-import {
-  Avatar,
-  Button,
-  ButtonRow,
-  Card,
-  KeyValueList,
-  MissingRecordScreen,
-  Screen,
-  SyncStatePill,
-  Text,
-} from '../../components/index.js';
+import { Button, ButtonRow, Card, KeyValueList, MissingRecordScreen, Screen } from '../../components/index.js';
 import { useCanOpen } from '../../hooks/index.js';
 import { useFormatters, useRecord } from '../../store/index.js';
+import { ConfirmationCard } from '../documents/ConfirmationCard.js';
 
 /** Follows a confirmed order, and leads straight to its payment. */
 export function SoldScreen({ navigation, route }) {
@@ -53,19 +43,15 @@ export function SoldScreen({ navigation, route }) {
 
   return (
     <Screen title={invoice ? 'Sold' : 'Order confirmed'} footer={footer}>
-      <Card style={styles.summary}>
-        <Avatar icon="checkmark" tone="success" size={64} />
-        <Text variant="figure">{formatMoney(order.total)}</Text>
-        <Text tone="secondary" align="center">{`${invoice ? 'Sold to' : 'Stock held for'} ${customer.name}`}</Text>
-        <SyncStatePill collection="orders" id={order.id} />
-      </Card>
+      <ConfirmationCard
+        collection="orders"
+        id={order.id}
+        amount={formatMoney(order.total)}
+        message={`${invoice ? 'Sold to' : 'Stock held for'} ${customer.name}`}
+      />
       <Card>
         <KeyValueList rows={rows} />
       </Card>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { alignItems: 'center', gap: 8, paddingVertical: 28 },
-});
