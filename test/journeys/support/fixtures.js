@@ -4,6 +4,9 @@ import { createTestDatabase, TestClock } from '@roadtill/server/test';
 import { createAppHandler } from './appHandler.js';
 import { Company } from './Company.js';
 import { Device } from './Device.js';
+import { startProductionServer } from './productionServer.js';
+
+const PORTAL_BUILD_TIMEOUT_MS = 600_000;
 
 export const test = base.extend({
   bundlerUrl: [process.env.BUNDLER_URL, { scope: 'worker', option: true }],
@@ -24,6 +27,17 @@ export const test = base.extend({
     { scope: 'worker' },
   ],
 
+  /** It rebuilds portal/dist, so only portal.spec.js, whose tests share one worker, may use it. */
+  productionServer: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+    async ({}, use) => {
+      const server = await startProductionServer();
+      await use(server);
+      await server.stop();
+    },
+    { scope: 'worker', timeout: PORTAL_BUILD_TIMEOUT_MS },
+  ],
+
   /** The server's TestClock. It is set right again after the test. */
   async serverClock({ server }, use) {
     const { clock } = server.dependencies;
@@ -35,13 +49,14 @@ export const test = base.extend({
 
   emptyCompany: async ({ server }, use) => use(await Company.createEmpty(server)),
 
-  /** `openDevice(user, { path?, ...options of Device.create })`. A null `user` stays signed out. */
+  /** `openDevice(user, { path?, serverUrl?, ...options of Device.create })`. A null `user` stays signed out. */
   async openDevice({ browser, server }, use) {
     const devices = [];
-    await use(async (user, { path, ...options } = {}) => {
-      const device = await Device.create(browser, server.url, options);
+    await use(async (user, { path, serverUrl = server.url, ...options } = {}) => {
+      const device = await Device.create(browser, serverUrl, options);
       devices.push(device);
-      await device.open(user, path);
+      // The production portal has no dev tools to sign in with or wait on.
+      await (serverUrl === server.url ? device.open(user, path) : device.page.goto(path ?? ''));
       return device;
     });
     await Promise.all(devices.map(({ page }) => page.context().close()));
