@@ -58,7 +58,7 @@ test('on a phone, stops are reordered by touch and from their menu', async ({ co
   await dragStop(page, await createTouchPointer(page), pantry, bakery);
   await expectMapOrder(page, [pantry, bakery, deli]);
 
-  await getButton(page, /^Stop 1, Corner Pantry/).press('Enter');
+  await getButton(page, /^Corner Pantry/).press('Enter');
   await getButton(page, 'Move down').press('Enter');
   await expectMapOrder(page, [bakery, pantry, deli]);
 });

@@ -1,12 +1,12 @@
 import { formatCoordinates } from '@roadtill/core';
 import { useState } from 'react';
-import { Button, joinDetails, Sheet, Text } from '../components/index.js';
+import { Button, Sheet, Text } from '../components/index.js';
 import { usePosition } from '../location/index.js';
 import { buildChosenPin, buildCustomerPin } from './pins.js';
 import { RouteMap } from './RouteMap.js';
 import { useLandmarks } from './useLandmarks.js';
 
-const LANDMARK_COUNT = 12;
+const LANDMARK_COUNT = 5;
 
 export function PinSheet({ initialPoint, onChoose, onClose }) {
   const { position, locate } = usePosition();
@@ -15,7 +15,7 @@ export function PinSheet({ initialPoint, onChoose, onClose }) {
   const { landmarkPins, describeLocation } = useLandmarks(origin, LANDMARK_COUNT);
   const pins = [
     ...landmarkPins,
-    origin && buildCustomerPin({ ...origin, id: 'origin', name: initialPoint ? 'Previous pin' : 'You are here' }),
+    origin && buildCustomerPin({ ...origin, id: 'origin', name: '' }),
     point && { ...buildChosenPin(point), isMovable: true },
   ].filter(Boolean);
 
@@ -27,7 +27,7 @@ export function PinSheet({ initialPoint, onChoose, onClose }) {
   const footer = (
     <>
       <Text variant="caption" numberOfLines={1}>
-        {point ? joinDetails(formatCoordinates(point), describeLocation(point)) : 'No pin yet'}
+        {point ? (describeLocation(point) ?? formatCoordinates(point)) : 'No pin yet'}
       </Text>
       <Button title="Use this pin" disabled={!point} onPress={choosePoint} />
     </>

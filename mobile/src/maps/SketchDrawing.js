@@ -7,6 +7,9 @@ const GRID_SPACING = 32;
 const PIN_RADIUS = 13;
 const CROWDED_PIN_RADIUS = 10;
 const MAX_UNCROWDED_PIN_COUNT = 15;
+const SQUARE_PIXELS_PER_TITLE = 18_000;
+// From the left edge to the right, so that a title stays inside the sketch.
+const TITLE_ANCHORS = ['start', 'middle', 'middle', 'middle', 'end'];
 
 function buildGridPath({ width, height }) {
   const listOffsets = (size) => Array.from({ length: size / GRID_SPACING }, (_, index) => (index + 1) * GRID_SPACING);
@@ -54,6 +57,26 @@ function NumberedPin({ pin: { x, y, label, state }, radius }) {
   );
 }
 
+/** Names the dots in view, once there are few enough for their names to fit. */
+function DotTitles({ dots, viewport: { width, height } }) {
+  const { colors, fonts } = useTheme();
+  const visibleDots = dots.filter(({ x, y }) => x > 0 && x < width && y > 0 && y < height);
+  if (visibleDots.length * SQUARE_PIXELS_PER_TITLE > width * height) return null;
+  return visibleDots.map(({ id, x, y, title }) => (
+    <SvgText
+      key={id}
+      x={x}
+      y={y + 18}
+      textAnchor={TITLE_ANCHORS[Math.floor((x / width) * TITLE_ANCHORS.length)]}
+      fontSize={11}
+      fontFamily={fonts.regular}
+      fill={colors.secondaryText}
+    >
+      {title}
+    </SvgText>
+  ));
+}
+
 function PositionDot({ x, y }) {
   const { colors } = useTheme();
   return (
@@ -91,6 +114,7 @@ export function SketchDrawing({ viewport, pins, path, position }) {
         strokeDasharray="5 5"
       />
       <Path d={buildLegsPath(legs.filter(isLegDriven))} stroke={colors.accent} strokeWidth={3} />
+      <DotTitles dots={dots} viewport={viewport} />
       {position && <PositionDot {...projectPoint(viewport, position)} />}
       {nextPinLast.map((pin) => (
         <NumberedPin key={pin.id} pin={pin} radius={radius} />

@@ -31,11 +31,12 @@ export function DateStepper({ value, onChange, unit, format }) {
         format={format}
         style={styles.field}
       />
-      {value !== today && <LinkButton title="Today" onPress={() => onChange(today)} />}
+      {value !== today && <LinkButton title="Today" onPress={() => onChange(today)} style={styles.link} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   field: { flex: 1, maxWidth: 280 },
+  link: { marginLeft: 6 },
 });

@@ -32,6 +32,7 @@ export function PlannedStopRow({ stop, actions, onOpenMenu }) {
   const styles = useStyles();
   const { isWide } = useTheme();
   const { customer, seq, state } = stop;
+  const details = joinDetails(STATE_LABELS[state], !hasPin(customer) && 'No pin', customer.address);
   const controls = (
     <>
       {isWide &&
@@ -59,9 +60,9 @@ export function PlannedStopRow({ stop, actions, onOpenMenu }) {
       <ListRow
         leading={<StopNumber stop={stop} />}
         title={customer.name}
-        subtitle={joinDetails(STATE_LABELS[state], !hasPin(customer) && 'No pin', customer.address)}
+        subtitle={details}
         subtitleLineCount={1}
-        label={`Stop ${seq}, ${customer.name}: move or remove`}
+        accessibilityHint={`Stop ${seq}. Opens its move and remove actions.`}
         onPress={isWide ? undefined : onOpenMenu}
         trailing={controls}
       />

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { Icon, ListCard, Text, Touchable } from '../../../components/index.js';
 import { useFormatters, useToday } from '../../../store/index.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
-import { describeProgress } from '../RouteProgress.js';
 import { formatDayOfMonth, formatWeekday } from './weekDates.js';
 
 function summarizeRoute(route, today, isWide) {
@@ -16,11 +15,10 @@ function summarizeRoute(route, today, isWide) {
   };
 }
 
-function DayCell({ rep, date, route, onPress }) {
+function DayCell({ rep, date, today, route, onPress }) {
   const styles = useStyles();
   const { colors, isWide } = useTheme();
   const { formatWeekdayDate } = useFormatters();
-  const today = useToday();
   const dayLabel = `${rep.displayName}, ${formatWeekdayDate(date)}`;
   if (!onPress) {
     return (
@@ -39,7 +37,7 @@ function DayCell({ rep, date, route, onPress }) {
   const { tone, text } = summarizeRoute(route, today, isWide);
   return (
     <Touchable
-      aria-label={`${dayLabel}: ${describeProgress(route, today)}`}
+      aria-label={`${dayLabel}, ${date > today ? 'planned' : 'visited'}: ${text}`}
       onPress={onPress}
       style={[styles.cell, { backgroundColor: colors.tones[tone].background }]}
     >
@@ -86,6 +84,7 @@ export function WeekGrid({ reps, dates, findRoute, getDayLink }) {
                 key={date}
                 rep={rep}
                 date={date}
+                today={today}
                 route={findRoute(rep.id, date)}
                 onPress={getDayLink(rep.id, date)}
               />
