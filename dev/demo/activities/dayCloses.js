@@ -15,8 +15,11 @@ function listIssuedNumbers(records, documentIds) {
     ['invoices', 'payments', 'creditNotes'].flatMap((collection) => {
       const { tmpNumber, orderId } = records.get(collection, documentId) ?? {};
       if (!tmpNumber) return [];
-      // A sale's TMP number belongs to its order.
-      return orderId ? { tmpNumber, collection: 'orders', id: orderId } : { tmpNumber, collection, id: documentId };
+      // A sale's invoice shares the TMP number of its order; a later delivery's has its own.
+      const isOrderNumber = records.get('orders', orderId)?.tmpNumber === tmpNumber;
+      return isOrderNumber
+        ? { tmpNumber, collection: 'orders', id: orderId }
+        : { tmpNumber, collection, id: documentId };
     }),
   );
   return issuedNumbers.sort((left, right) => compareStrings(left.tmpNumber, right.tmpNumber));

@@ -20,8 +20,8 @@ import {
   TextField,
 } from '../../components/index.js';
 import { useDialogs, useToast } from '../../hooks/index.js';
-import { useClient, useFormatters, useQueue, useRecordView, useToday } from '../../store/index.js';
-import { assertValidCount, DraftNotices } from '../stock/index.js';
+import { useClient, useFormatters, useQueue, useToday } from '../../store/index.js';
+import { DraftNotices, useCountCheck } from '../stock/index.js';
 import { CashDifferencePill } from './DayClosePills.js';
 import { listUnclosedNumbers } from './listUnclosedNumbers.js';
 import { BroughtForwardSection, TakingsSection, TradeCard } from './PeriodFigures.js';
@@ -29,6 +29,15 @@ import { useOpenPeriod } from './useOpenPeriod.js';
 
 /** A device keeps its user's documents for this long. */
 const CACHED_DAYS = 14;
+
+function LongPeriodNotice({ periodStart }) {
+  const today = useToday();
+  if (periodStart && countDaysBetween(periodStart.slice(0, 10), today) < CACHED_DAYS) return null;
+  const scope = periodStart
+    ? 'This close covers everything since your last one.'
+    : 'Your first close covers everything so far.';
+  return <Banner tone="info" message={`${scope} The office adds anything older than ${CACHED_DAYS} days.`} />;
+}
 
 function VanCountRow({ lineCount, onPress, onClear }) {
   return (
@@ -51,9 +60,8 @@ export function DayCloseForm({ storedDraft, fixOperation, onCountVan }) {
   const { id, countedCash, note, warehouseId } = draft;
   const client = useClient();
   const navigation = useNavigation();
-  const records = useRecordView();
+  const checkCount = useCountCheck();
   const queueItems = useQueue();
-  const today = useToday();
   const toast = useToast();
   const { confirm } = useDialogs();
   const { formatMoney } = useFormatters();
@@ -63,7 +71,6 @@ export function DayCloseForm({ storedDraft, fixOperation, onCountVan }) {
   const lines = listEnteredLines('count', draft.lines);
   const cash = { countedCash, expectedCash: period.expectedCash };
   const issues = dayCloseFieldsSchema.safeParse(draft).error?.issues ?? [];
-  const isBeyondCache = period.periodStart && countDaysBetween(period.periodStart.slice(0, 10), today) >= CACHED_DAYS;
   const bindField = (name) => ({
     value: draft[name],
     error: isSubmitted ? issues.find(({ path }) => path[0] === name)?.message : undefined,
@@ -78,7 +85,7 @@ export function DayCloseForm({ storedDraft, fixOperation, onCountVan }) {
   async function submitClose() {
     setIsSubmitted(true);
     if (issues.length > 0) return toast.showError(issues[0].message);
-    assertValidCount(lines, records);
+    if (!(await checkCount(warehouseId, lines))) return;
     const message = `You counted ${formatMoney(countedCash)}. ${describeCashDifference(cash, formatMoney)}. Later sales go on your next close.`;
     if (!(await confirm({ title: 'Close the day?', message, confirmTitle: 'Close the day' }))) return;
 
@@ -105,12 +112,7 @@ export function DayCloseForm({ storedDraft, fixOperation, onCountVan }) {
   return (
     <Screen footer={footer}>
       <DraftNotices storedDraft={storedDraft} fixOperation={fixOperation} />
-      {isBeyondCache && (
-        <Banner
-          tone="attention"
-          message={`This device keeps ${CACHED_DAYS} days of documents. The office adds the older ones when the close syncs.`}
-        />
-      )}
+      <LongPeriodNotice periodStart={period.periodStart} />
       <TradeCard period={period} />
       <TakingsSection period={period} />
       <BroughtForwardSection period={period} />

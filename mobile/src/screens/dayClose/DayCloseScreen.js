@@ -19,6 +19,8 @@ import {
 import { useDialogs, useDisclosure, useName, useScreenLink } from '../../hooks/index.js';
 import { useClient, useCompany, useDocument, useFormatters, useUser } from '../../store/index.js';
 import { UnloadedDocumentScreen } from '../documents/index.js';
+import { SyncFailureBanner } from '../documents/SyncFailureBanner.js';
+import { RefusalBoundary } from '../stock/index.js';
 import { AcceptSheet } from './AcceptSheet.js';
 import { CashDifferencePill, DayCloseStatePill } from './DayClosePills.js';
 import { IssuedNumbersSection } from './IssuedNumbersSection.js';
@@ -110,6 +112,7 @@ function DayCloseDetail({ dayClose }) {
 
   return (
     <Screen title={number} width="full" footer={footer}>
+      <SyncFailureBanner collection="dayCloses" id={id} />
       {missingCount > 0 && (
         <Banner
           tone="danger"
@@ -144,8 +147,17 @@ function DayCloseDetail({ dayClose }) {
   );
 }
 
-export function DayCloseScreen({ route }) {
-  const query = useDocument('dayCloses', route.params.dayCloseId);
+function DayCloseLoader({ dayCloseId }) {
+  const query = useDocument('dayCloses', dayCloseId);
   if (!query.record) return <UnloadedDocumentScreen noun="day close" query={query} />;
   return <DayCloseDetail dayClose={query.record} />;
+}
+
+export function DayCloseScreen({ route }) {
+  const { dayCloseId } = route.params;
+  return (
+    <RefusalBoundary collection="dayCloses" id={dayCloseId}>
+      <DayCloseLoader dayCloseId={dayCloseId} />
+    </RefusalBoundary>
+  );
 }

@@ -1,18 +1,11 @@
 import { formatCount, listEnteredLines, upsertStockLines } from '@roadtill/core';
 import { useState } from 'react';
 import { Button, Screen, Text } from '../../components/index.js';
-import { useRecordView } from '../../store/index.js';
-import { assertValidCount, StockLineList, WarehouseField } from '../stock/index.js';
+import { StockLineList, WarehouseField } from '../stock/index.js';
 
 export function VanCountStep({ storedDraft: { draft, updateDraft }, warehouses, onDone }) {
-  const records = useRecordView();
   const [filter, setFilter] = useState('held');
   const countedLines = listEnteredLines('count', draft.lines);
-
-  function finishCount() {
-    assertValidCount(countedLines, records);
-    onDone();
-  }
 
   const header = (
     <>
@@ -27,7 +20,7 @@ export function VanCountStep({ storedDraft: { draft, updateDraft }, warehouses, 
       <Text variant="caption">Count what you can sell. Products left blank keep their level.</Text>
     </>
   );
-  const footer = <Button title="Done" amount={formatCount(countedLines.length, 'product')} onPress={finishCount} />;
+  const footer = <Button title="Done" amount={formatCount(countedLines.length, 'product')} onPress={onDone} />;
 
   return (
     <Screen title="Van count" scroll={false} footer={footer}>

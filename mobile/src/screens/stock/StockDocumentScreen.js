@@ -14,6 +14,7 @@ import { useName } from '../../hooks/index.js';
 import { useDocument, useFormatters } from '../../store/index.js';
 import { UnloadedDocumentScreen } from '../documents/index.js';
 import { DocumentLineRow } from './DocumentLineRow.js';
+import { RefusalBoundary } from './RefusalBoundary.js';
 import { StockKindPill } from './StockKindPill.js';
 import { useWarehouseDescriber } from './useWarehouseDescriber.js';
 
@@ -50,8 +51,8 @@ function StockDocumentSummary({ document, differenceCount }) {
   );
 }
 
-export function StockDocumentScreen({ route }) {
-  const query = useDocument('stockDocuments', route.params.documentId);
+function StockDocumentDetail({ documentId }) {
+  const query = useDocument('stockDocuments', documentId);
   const document = query.record;
   if (!document) return <UnloadedDocumentScreen noun="stock document" query={query} />;
 
@@ -65,5 +66,14 @@ export function StockDocumentScreen({ route }) {
         renderRow={(line) => <DocumentLineRow line={line} />}
       />
     </Screen>
+  );
+}
+
+export function StockDocumentScreen({ route }) {
+  const { documentId } = route.params;
+  return (
+    <RefusalBoundary collection="stockDocuments" id={documentId}>
+      <StockDocumentDetail documentId={documentId} />
+    </RefusalBoundary>
   );
 }

@@ -3,6 +3,7 @@ import { FlagPills, joinDetails, ListRow, SyncStatePill } from '../../components
 import { useNameLookup, useScreenLink } from '../../hooks/index.js';
 import { DocumentListScreen, useDocumentTimeFormatter } from '../../lists/index.js';
 import { useUser } from '../../store/index.js';
+import { useTheme } from '../../theme/index.js';
 import { StockKindPill } from './StockKindPill.js';
 import { useWarehouseDescriber } from './useWarehouseDescriber.js';
 
@@ -24,6 +25,7 @@ const renderPills = ({ id, kind, flags }) => (
 
 export function StockDocumentsScreen({ navigation }) {
   const user = useUser();
+  const { isWide } = useTheme();
   const receiveStock = useScreenLink()('StockEditor');
   const getUserName = useNameLookup('users');
   const describeWarehouses = useWarehouseDescriber();
@@ -50,6 +52,7 @@ export function StockDocumentsScreen({ navigation }) {
   return (
     <DocumentListScreen
       list={STOCK_DOCUMENT_LIST}
+      title={isWide ? undefined : 'Documents'}
       pluralNoun="stock documents"
       searchPlaceholder="Number or note"
       recordFilters={[isManager(user) && WAREHOUSE_FILTER]}

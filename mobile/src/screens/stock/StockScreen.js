@@ -9,6 +9,7 @@ import {
   FilterBar,
   ListRow,
   Screen,
+  SelectField,
   StatusPill,
   Text,
 } from '../../components/index.js';
@@ -22,7 +23,7 @@ import { useWarehouseParam } from './useWarehouseParam.js';
 import { WarehouseField } from './WarehouseField.js';
 
 const FILTERS = {
-  all: { label: 'All', isMatch: () => true },
+  all: { label: 'All stock', isMatch: () => true },
   soldOut: { label: 'Sold out', isMatch: ({ qty }) => qty <= 0, emptyTitle: 'Nothing is sold out' },
   unsellable: {
     label: 'Unsellable',
@@ -74,6 +75,8 @@ export function StockScreen({ navigation }) {
 
   const warehouseId = warehouse.id;
   const hasSeveralWarehouses = warehouses.length > 1;
+  const hasFilterPills = isWide || !hasSeveralWarehouses;
+  const filterProps = { label: 'Stock shown', options: FILTER_OPTIONS, value: filter, onChange: setFilter };
   const describeUnsellable = ({ unsellableQty }) => `${formatQuantity(unsellableQty)} unsellable`;
   const historyButtons = [
     { icon: 'swap-vertical', title: 'Movements', onPress: linkTo('StockMovements', { warehouseId }) },
@@ -156,7 +159,7 @@ export function StockScreen({ navigation }) {
         toolbar={
           <FilterBar
             search={{ value: query, onChange: setQuery, placeholder: `Search ${warehouse.name}` }}
-            pills={{ label: 'Stock shown', options: FILTER_OPTIONS, value: filter, onChange: setFilter }}
+            pills={hasFilterPills && filterProps}
           >
             {hasSeveralWarehouses && (
               <WarehouseField
@@ -168,6 +171,7 @@ export function StockScreen({ navigation }) {
                 onChange={selectWarehouse}
               />
             )}
+            {!hasFilterPills && <SelectField isLabelHidden size="small" icon="funnel" {...filterProps} />}
           </FilterBar>
         }
         empty={<NoLevels warehouse={warehouse} query={query} filter={filter} />}

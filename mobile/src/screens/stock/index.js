@@ -7,8 +7,9 @@ import { StockScreen } from './StockScreen.js';
 
 export { DocumentLineRow } from './DocumentLineRow.js';
 export { DraftNotices } from './DraftNotices.js';
-export { assertValidCount } from './editor/assertValidCount.js';
 export { StockLineList } from './editor/StockLineList.js';
+export { useCountCheck } from './editor/useCountCheck.js';
+export { RefusalBoundary } from './RefusalBoundary.js';
 export { useStoredDraft } from './useStoredDraft.js';
 export { WarehouseField } from './WarehouseField.js';
 

@@ -1,13 +1,15 @@
 import { formatCount, listHeldLines, planRefill } from '@roadtill/core';
-import { Button } from '../../../components/index.js';
+import { Button, Stack } from '../../../components/index.js';
 import { useToast } from '../../../hooks/index.js';
 import { useClient, useRecordView, useSyncStatus } from '../../../store/index.js';
+import { useTheme } from '../../../theme/index.js';
 
 /** Offers the usual lines of a load, an unload or a write-off. Calls `onFill(lines, notice?)`. */
 export function FillButton({ kind, draft, onFill }) {
   const client = useClient();
   const records = useRecordView();
   const toast = useToast();
+  const { isWide } = useTheme();
   const { isOnline, pendingCount } = useSyncStatus();
   const source = records.get('warehouses', draft.warehouseId);
   const destination = records.get('warehouses', draft.toWarehouseId);
@@ -27,7 +29,9 @@ export function FillButton({ kind, draft, onFill }) {
   }
 
   const renderButton = (icon, title, onPress) => (
-    <Button kind="secondary" size="small" icon={icon} title={title} onPress={onPress} />
+    <Stack align={isWide ? 'flex-start' : 'stretch'}>
+      <Button kind="secondary" size="small" icon={icon} title={title} onPress={onPress} />
+    </Stack>
   );
 
   if (destination?.type === 'van') return renderButton('refresh', 'Refill what was sold', fillSuggestedLoad);

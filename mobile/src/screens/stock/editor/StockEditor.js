@@ -3,14 +3,13 @@ import { formatCount, listEnteredLines, upsertStockLines } from '@roadtill/core'
 import { useState } from 'react';
 import { Banner, Button, FieldRow, Screen, Text } from '../../../components/index.js';
 import { useDisclosure, useSortedRecords, useToast } from '../../../hooks/index.js';
-import { useRecordView } from '../../../store/index.js';
 import { DraftNotices } from '../DraftNotices.js';
 import { WarehouseField } from '../WarehouseField.js';
-import { assertValidCount } from './assertValidCount.js';
 import { DOCUMENT_KINDS } from './documentKinds.js';
 import { FillButton } from './FillButton.js';
 import { ReviewSheet } from './ReviewSheet.js';
 import { StockLineList } from './StockLineList.js';
+import { useCountCheck } from './useCountCheck.js';
 
 function getInitialFilter(kind, { lines }) {
   if (lines.length > 0 && kind !== 'count') return 'entered';
@@ -23,10 +22,16 @@ function selectWarehouse({ warehouseId, toWarehouseId }, field, id) {
   return ends.warehouseId === ends.toWarehouseId ? { warehouseId: toWarehouseId, toWarehouseId: warehouseId } : ends;
 }
 
+function sortLinesByProduct(lines, products) {
+  const indexesById = new Map(products.map(({ id }, index) => [id, index]));
+  return [...lines].sort((left, right) => indexesById.get(left.productId) - indexesById.get(right.productId));
+}
+
 export function StockEditor({ kind, storedDraft, fixOperation }) {
   const { draft, updateDraft, commitDraft } = storedDraft;
   const navigation = useNavigation();
-  const records = useRecordView();
+  const checkCount = useCountCheck();
+  const products = useSortedRecords('products');
   const warehouses = useSortedRecords('warehouses');
   const toast = useToast();
   const reviewSheet = useDisclosure();
@@ -44,14 +49,13 @@ export function StockEditor({ kind, storedDraft, fixOperation }) {
   });
 
   function fillLines(filledLines, notice) {
-    setLines(filledLines);
+    setLines(sortLinesByProduct(filledLines, products));
     setFillNotice(notice);
     setFilter('entered');
   }
 
-  function openReview() {
-    if (kind === 'count') assertValidCount(lines, records);
-    reviewSheet.open();
+  async function openReview() {
+    if (kind !== 'count' || (await checkCount(draft.warehouseId, lines))) reviewSheet.open();
   }
 
   async function saveDocument() {

@@ -1,4 +1,4 @@
-import { getStockLineKey, listEnteredLines, sumUndeliveredQuantities } from '@roadtill/core';
+import { getAvailableQuantity, getStockLineKey, listEnteredLines, sumUndeliveredQuantities } from '@roadtill/core';
 import { useMemo } from 'react';
 import { DataList, EmptyState, FilterBar } from '../../../components/index.js';
 import { useRecordView } from '../../../store/index.js';
@@ -36,6 +36,11 @@ export function StockLineList({ kind, draft, filter, header, onFilterChange, onL
     onFilterChange(value);
   }
 
+  function changeLine({ productId, unsellable }, qty) {
+    const seenQty = getAvailableQuantity(records, warehouseId, { productId, unsellable });
+    onLineChange({ productId, unsellable, qty, seenQty });
+  }
+
   const renderRow = (item) => (
     <LineRow
       item={item}
@@ -44,7 +49,7 @@ export function StockLineList({ kind, draft, filter, header, onFilterChange, onL
       draft={draft}
       takesStock={takesStock}
       undeliveredQty={undeliveredQtyByProduct.get(item.productId)}
-      onChange={(qty) => onLineChange({ productId: item.productId, unsellable: item.unsellable, qty })}
+      onChange={(qty) => changeLine(item, qty)}
     />
   );
 

@@ -1,7 +1,10 @@
-import { getAvailableQuantity, getCountDifference, getStockLevel, LIMITS } from '@roadtill/core';
+import { getAvailableQuantity, getStockLevel, LIMITS } from '@roadtill/core';
 import { StyleSheet } from 'react-native';
 import { joinDetails, ListRow, NumberField, Stepper, Text } from '../../../components/index.js';
 import { useCompany, useFormatters } from '../../../store/index.js';
+import { DifferenceNote } from '../DifferenceNote.js';
+
+const preventLineBreaks = (text) => text.replace(/ /g, '\u00a0');
 
 /** A product on a receipt, transfer or write-off. */
 export function MovementLineRow({ item, qty = 0, records, draft, takesStock, onChange }) {
@@ -18,7 +21,7 @@ export function MovementLineRow({ item, qty = 0, records, draft, takesStock, onC
   return (
     <ListRow
       title={product.name}
-      subtitle={joinDetails(product.sku, ...levels)}
+      subtitle={joinDetails(product.sku, ...levels.map(preventLineBreaks))}
       trailing={
         <Stepper
           isCollapsible
@@ -47,7 +50,6 @@ export function MovementLineRow({ item, qty = 0, records, draft, takesStock, onC
 export function CountLineRow({ item: { product }, qty = null, records, draft, undeliveredQty, onChange }) {
   const { formatQuantity } = useFormatters();
   const { qty: expectedQty, unsellableQty } = getStockLevel(records, draft.warehouseId, product.id);
-  const difference = Number.isFinite(qty) ? getCountDifference({ qty, expectedQty }) : 0;
   const exclusions = [
     undeliveredQty > 0 && `${formatQuantity(undeliveredQty)} held for delivery`,
     unsellableQty > 0 && `${formatQuantity(unsellableQty)} unsellable`,
@@ -72,11 +74,7 @@ export function CountLineRow({ item: { product }, qty = null, records, draft, un
       }
     >
       {exclusions.length > 0 && <Text variant="caption">{`Leave out ${exclusions.join(' and ')}`}</Text>}
-      {difference !== 0 && (
-        <Text variant="captionStrong" tone={difference < 0 ? 'danger' : 'attention'}>
-          {`${formatQuantity(Math.abs(difference))} ${difference < 0 ? 'short' : 'over'}`}
-        </Text>
-      )}
+      {Number.isFinite(qty) && <DifferenceNote qty={qty} expectedQty={expectedQty} />}
     </ListRow>
   );
 }
