@@ -43,6 +43,18 @@ test('a half-typed count survives a restart, and sets only the counted product',
   expect(await company.getStockQty(juice)).toBe(7);
 });
 
+test('a count asks before saving a figure that was typed before a sale', async ({ company, openDevice }) => {
+  const product = await company.addProduct({ name: 'Water', stock: 20 });
+  const { page } = await openDevice(company.manager, { path: 'stock/edit?kind=count' });
+  await page.getByLabel('Count of Water').fill('20');
+  await company.addSale({ customer: await company.addCustomer(), lines: [{ product, qty: 8 }] });
+  await expect(getVisibleText(page, '8 over')).toBeVisible();
+
+  await getButton(page, 'Review 1 line').click();
+
+  await expect(page.getByRole('dialog')).toContainText('1 product moved since you counted');
+});
+
 test('unsellable stock is written off with a reason', async ({ company, openDevice }) => {
   const product = await company.addProduct({ name: 'Water', stock: 20 });
   const lines = [{ productId: product.id, qty: 6, unsellable: true }];

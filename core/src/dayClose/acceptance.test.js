@@ -106,6 +106,14 @@ test('accepting a van count keeps the sales made since it deducted', () => {
   assert.equal(getVanQty(), 88);
 });
 
+test('a clock that runs ahead keeps a sale made after the van count deducted', () => {
+  const close = phone.makeClose(0, { count: company.buildCount(100) });
+  const operations = [close, ...phone.makeSale(10)];
+  company.sync(operations.map((operation) => ({ ...operation, createdAt: '2030-01-01T00:00:00Z' })));
+  company.acceptClose(close);
+  assert.equal(getVanQty(), 90);
+});
+
 test('a sale that syncs after the close changes what its van count expects', () => {
   const sale = company.tablet.makeSale(5);
   const close = company.syncClose(0, { count: company.buildCount(95) });

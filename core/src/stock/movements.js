@@ -1,6 +1,6 @@
 import { addDecimals, negateDecimal, subtractDecimals } from '../common/decimal.js';
 import { getStockLevel } from './levels.js';
-import { findMovementsAfter, refreshPendingCounts } from './pastLevels.js';
+import { breakCountTie, findMovementsAfter, refreshPendingCounts } from './pastLevels.js';
 import { getStockLineKey } from './stockLines.js';
 
 export function negateLines(lines) {
@@ -84,7 +84,7 @@ export function moveStock(
     documentId: document.id,
     number: document.number,
     userId: context.actor.id,
-    occurredAt,
+    occurredAt: kind === 'count' ? occurredAt : breakCountTie(context.records, warehouseId, occurredAt),
     date,
     lines: netLines,
   };

@@ -51,6 +51,15 @@ export function prefetchPendingCounts(records, warehouseId, time) {
   records.find(PENDING_COUNTS_SINCE, warehouseId, time);
 }
 
+/**
+ * Returns the time of a movement that arrives now. Clamping a wrong clock can give a van count and a later sale the
+ * same `time`, so a tie is moved to just after the count.
+ */
+export function breakCountTie(records, warehouseId, time) {
+  const isTied = records.find(PENDING_COUNTS_SINCE, warehouseId, time).some(({ createdAt }) => createdAt === time);
+  return isTied ? new Date(Date.parse(time) + 1).toISOString() : time;
+}
+
 /** Updates `expectedQty` on the van counts that were made after the saved `movement` and still await a Manager. */
 export function refreshPendingCounts(context, { warehouseId, occurredAt, lines: movedLines }) {
   const { records } = context;

@@ -62,6 +62,15 @@ function scheduleClose(day, { rep, warehouseId }, roundIndex) {
   if (!isYesterday) day.schedule(minute + 30, () => day.submit(day.users.manager, [['dayClose.accept', { id }]]));
 }
 
+function readNotifications(day) {
+  const unread = day.records.list('notifications').filter(({ kind, readAt }) => kind === 'dayClose' && !readAt);
+  for (const user of Object.values(day.users)) {
+    const ids = unread.filter(({ userId }) => userId === user.id).map(({ id }) => id);
+    if (ids.length > 0) day.submit(user, [['notification.read', { ids }]]);
+  }
+}
+
 export function scheduleEvents(day) {
+  if (day.daysAgo > 1) day.schedule(toMinuteOfDay('19:00'), () => readNotifications(day));
   day.rounds.forEach((round, roundIndex) => scheduleClose(day, round, roundIndex));
 }
