@@ -11,6 +11,7 @@ export const ACTIVITY_CATEGORIES = {
   catalogue: { label: 'Customers and products', families: ['customer', 'product', 'listedGroup', 'promotion'] },
   sales: { label: 'Sales', families: ['order', 'payment', 'return', 'credit', 'opening', 'dayClose'] },
   stock: { label: 'Stock', families: ['stock'] },
+  field: { label: 'Routes and cases', families: ['route', 'visit', 'pin', 'case'] },
   approvals: { label: 'Approvals', families: ['otp', 'review'] },
 };
 
@@ -40,6 +41,12 @@ const TITLE_BUILDERS = {
   'otp.deny': describeDecision('Denied'),
 };
 
+const LABEL_OVERRIDES = {
+  'visit.checkIn': 'Checked in',
+  'visit.checkOut': 'Checked out',
+  'route.publish': 'Published a route',
+};
+
 /** Returns the operation types that the activity log shows under `category`. */
 export function listActivityTypes(category) {
   const { families } = ACTIVITY_CATEGORIES[category];
@@ -49,13 +56,9 @@ export function listActivityTypes(category) {
 }
 
 function describeEdit(title, payload, context) {
-  const isRepeatedName = (detail) => detail.startsWith('Name: ') && title.endsWith(payload.name ?? payload.displayName);
-  const details = describeChanges(payload, context);
-  return {
-    title,
-    details: details.length > 1 ? details.filter((detail) => !isRepeatedName(detail)) : details,
-    amount: null,
-  };
+  const { id, name, displayName, ...otherFields } = payload;
+  const isNameRedundant = title.endsWith(name ?? displayName) && Object.keys(otherFields).length > 0;
+  return { title, details: describeChanges(isNameRedundant ? otherFields : payload, context), amount: null };
 }
 
 function describeDocument({ payload, result }, definition, { records, company, getName }) {
@@ -68,8 +71,12 @@ function describeDocument({ payload, result }, definition, { records, company, g
     warehouseIds.map((id) => getName('warehouses', id)).join(' to '),
     payload.reason ?? payload.note,
   ];
-  const title = [definition.label, result.number ?? reviewItem?.number].filter(Boolean).join(' ');
-  return { title, details: details.filter(Boolean), amount };
+  const title = [LABEL_OVERRIDES[definition.type] ?? definition.label, result.number ?? reviewItem?.number]
+    .filter(Boolean)
+    .join(' ');
+  // `describe` only estimates a credit note's total, which depends on earlier returns.
+  const postedTotal = definition.isImmutable ? records.get(definition.collection, payload.id)?.total : undefined;
+  return { title, details: details.filter(Boolean), amount: postedTotal ?? amount };
 }
 
 /** Puts an `entry` of the operation log into words: `{ title, details: string[], amount }`. */

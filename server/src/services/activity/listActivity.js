@@ -34,7 +34,7 @@ const SELECT_PAGE_SQL = `
       WHERE company_id = $companyId AND type = types.type
         AND updated_at <= COALESCE((SELECT updated_at FROM previous), 'infinity')
         AND ($page::uuid IS NULL OR (updated_at, created_at, id) < (SELECT * FROM previous))
-      ORDER BY updated_at DESC, created_at DESC, id DESC LIMIT $limit
+      ORDER BY updated_at DESC FETCH FIRST ($limit) ROWS WITH TIES
     ) newest
     ORDER BY updated_at DESC, created_at DESC, id DESC LIMIT $limit
   )

@@ -50,6 +50,16 @@ test('a document shows its author, number, customer and amount', async () => {
   );
 });
 
+test('a return shows the posted total, to the cent', async () => {
+  const productId = await company.addProduct({ price: 3.3333 });
+  const lines = [company.buildLine(productId, 3, { unitPrice: 3.3333 })];
+  const sale = await company.sell(productId, 3, { lines });
+  await company.rep.submit('return.record', company.buildReturn(sale, 1));
+  await company.rep.submit('return.record', company.buildReturn(sale, 1));
+  const [second, first] = (await fetchPage()).entries;
+  assert.deepEqual([first.amount, second.amount], [3.33, 3.34]);
+});
+
 test('a category leaves out the others', async () => {
   await issueCode(company);
   await company.addProduct();

@@ -20,7 +20,7 @@ const REFUSALS_BY_STATE = {
 };
 
 function assertState(context, request, allowedStates) {
-  const state = getOtpState(request, context.timestamp);
+  const state = getOtpState(request, context.occurredAt);
   if (!allowedStates.includes(state)) throw new RuleError('invalid_state', REFUSALS_BY_STATE[state]);
 }
 
@@ -51,7 +51,7 @@ export async function issueOtp(dependencies, manager, input) {
   const { request, mail } = await writeOtpRecords(dependencies, manager, (context) => {
     const pending = context.getRequired('otpRequests', id);
     assertState(context, pending, ['pending']);
-    const expiresAt = new Date(Date.parse(context.timestamp) + OTP_VALIDITY_MINUTES * 60_000).toISOString();
+    const expiresAt = new Date(Date.parse(context.occurredAt) + OTP_VALIDITY_MINUTES * 60_000).toISOString();
     const decision = { type: 'otp.issue', kind: 'otpIssued', title: `${manager.displayName} issued your code` };
     const issued = saveDecision(context, { ...pending, state: 'issued', codeHash, expiresAt }, decision);
     return { request: issued, mail: buildCodeMail(context, issued, code) };

@@ -3,7 +3,7 @@ import { matchesOtpCode } from './otpCodes.js';
 import { omitCodeHash, writeOtpRecords } from './writeOtpRecords.js';
 
 function applyGuess(context, request, isCorrect) {
-  if (getOtpState(request, context.timestamp) === 'expired') return { ...request, state: 'expired', codeHash: null };
+  if (getOtpState(request, context.occurredAt) === 'expired') return { ...request, state: 'expired', codeHash: null };
   if (isCorrect) return { ...request, state: 'used' };
   const attemptsLeft = request.attemptsLeft - 1;
   return attemptsLeft > 0

@@ -85,6 +85,13 @@ test('a code expires after ten minutes', async () => {
   assert.deepEqual(getRefusal(await verifyCode(id, code)), [422, 'otp_expired']);
 });
 
+test('a code issued after the server’s clock was set back still lasts only ten minutes', async () => {
+  server.clock.advance(-60 * MINUTE_MS);
+  const { id, code } = await issueCode(company);
+  server.clock.advance(10 * MINUTE_MS);
+  assert.deepEqual(getRefusal(await verifyCode(id, code)), [422, 'otp_expired']);
+});
+
 test('a request that is not issued yet accepts no code', async () => {
   const { id } = await requestCode(company);
   assert.deepEqual(getRefusal(await verifyCode(id, '000000')), [422, 'otp_pending']);

@@ -9,7 +9,9 @@ import { writeCompanyRecords } from '../records/writeCompanyRecords.js';
 export function writeOtpRecords(dependencies, user, write) {
   return writeCompanyRecords(dependencies, user.companyId, ({ records, timestamp, run }) => {
     const environment = { records, timestamp, actorId: user.id, isServer: true, createId: randomUUID };
-    return run(() => write(new OperationContext({ createdAt: timestamp }, environment)));
+    // Expiry uses `context.occurredAt`, because `timestamp` stays ahead of a server clock that was set back.
+    const createdAt = dependencies.clock.now().toISOString();
+    return run(() => write(new OperationContext({ createdAt }, environment)));
   });
 }
 
