@@ -11,8 +11,8 @@ function listReservedIds(queueItems) {
 }
 
 /**
- * `await requestApproval({ action, targetId, customerId, amount }, description?)` resolves with the id of a verified
- * request, or null if the user gives up. It returns an unspent verified request at once, and resumes an open one.
+ * `await requestApproval({ action, targetId, customerId, amount, note? }, description?)` resolves with the id of a
+ * verified request, or null if the user gives up. It returns an unspent verified one at once, and resumes an open one.
  */
 export function useApproval() {
   const client = useClient();

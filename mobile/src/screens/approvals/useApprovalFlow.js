@@ -14,14 +14,17 @@ export function useApprovalFlow({ approval, unusableIds, onApproved }) {
   const user = useUser();
   const { requests, postOtp } = useOtpRequests();
   const [ignoredIds, setIgnoredIds] = useState(unusableIds);
-  const [note, setNote] = useState('');
+  const [note, setNote] = useState(approval.note ?? '');
   const [code, setCode] = useState('');
-  const [errorMessage, setErrorMessage] = useState(null);
+  const [failure, setFailure] = useState(null);
 
   const candidates = listCoveringOtpRequests(requests, user.id, approval).filter(({ id }) => !ignoredIds.includes(id));
   const [request] = candidates;
   const time = useServerTime(request?.expiresAt);
   const step = request ? getOtpState(request, time) : 'new';
+  // A message belongs to its step: when a reply was lost, a pull can still move the sheet on.
+  const errorMessage = failure?.step === step ? failure.message : null;
+  const setErrorMessage = (message) => setFailure({ step, message });
 
   useEffect(() => {
     if (step !== 'pending') return undefined;
