@@ -37,6 +37,7 @@ test('a request reaches the Manager live, who denies it and then issues a code f
   await phone.setAirplaneMode(false);
   await askForCode(page);
 
+  await expect(desk.getByText('Shop is closed')).toBeVisible();
   await getButton(desk, 'Deny').click();
   await getButton(desk.getByRole('dialog'), 'Deny').click();
   await expect(sheet).toContainText('Mona Manager said no.');

@@ -29,8 +29,9 @@ export function useOrderActions({ order, invoice, isInvoiceQueued }) {
       confirmTitle: 'Cancel order',
       isDestructive: true,
       onSubmit: (reason) =>
-        commitWithApproval(requestApproval, (otpRequestId) =>
-          client.commit([{ type: 'order.cancel', payload: { orderId, reason, otpRequestId } }]),
+        commitWithApproval(
+          (approval) => requestApproval({ ...approval, note: reason }),
+          (otpRequestId) => client.commit([{ type: 'order.cancel', payload: { orderId, reason, otpRequestId } }]),
         ),
     });
     if (givenReason) toast.showSuccess('Order cancelled');
