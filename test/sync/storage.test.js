@@ -9,6 +9,9 @@ const MEGABYTE = 1024 * 1024;
 const QUEUE_EVENT_KEY = /\/queue\/\d+\/\d+$/;
 const CHUNK_KEY = /\/cache\/\w+\/\d+$/;
 
+const findChunkKey = (storage, text) =>
+  storage.findKeys(CHUNK_KEY).find((key) => storage.values.get(key).includes(text));
+
 async function startOffline(context, prepare) {
   const fixture = await SyncFixture.start(context, prepare);
   fixture.goOffline();
@@ -143,14 +146,26 @@ describe('damaged storage', () => {
       const fixture = await startOffline(context);
       const { storage } = fixture.device;
       await fixture.client.commit(fixture.buildSale(5));
-      await damage(
-        storage,
-        storage.findKeys(CHUNK_KEY).find((key) => storage.values.get(key).includes('Corner Pantry')),
-      );
+      await damage(storage, findChunkKey(storage, 'Corner Pantry'));
       await fixture.restart();
       assert.equal(fixture.state.session.status, 'downloading');
       await fixture.goOnline();
       assert.deepEqual([fixture.visibleBalance, fixture.company.customer.balance], [45, 45]);
+    });
+
+    it(`costs only the history when a history chunk is ${name}`, async (context) => {
+      const fixture = await startOffline(context, ({ company }) => {
+        company.sell(company.buildOrderWithTotal(100));
+        company.submit(company.repId, 'payment.record', company.buildPayment(100));
+        company.advanceDays(30);
+      });
+      await damage(fixture.device.storage, findChunkKey(fixture.device.storage, 'PAY-000001'));
+      await fixture.restart();
+      await fixture.client.commit(fixture.buildSale(5));
+      assert.deepEqual(
+        [fixture.visibleStock, fixture.client.getCustomerHistory(fixture.company.customerId)],
+        [15, undefined],
+      );
     });
 
     it(`is an error, and is left as it is, when a queue event is ${name}`, async (context) => {

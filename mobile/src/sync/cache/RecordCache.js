@@ -13,6 +13,7 @@ const toDescriptor = ({ key, collection, tier, length, recordCount }) => ({
   length,
   recordCount,
 });
+const toParsedChunk = (chunk) => (chunk.records ? chunk : { ...toDescriptor(chunk), records: JSON.parse(chunk.text) });
 const filterByTier = (chunks, tier) => chunks.filter((chunk) => chunk.tier === tier);
 
 /**
@@ -148,14 +149,13 @@ export class RecordCache {
     });
   }
 
-  /** Reads and parses in small steps, which keeps the app responsive. Incomplete history counts as none. */
+  /** Reads and parses in small steps, which keeps the app responsive. Unreadable history counts as none. */
   async readHistoryChunks(descriptors) {
     const chunks = [];
     try {
       for (let start = 0; start < descriptors.length; start += HISTORY_CHUNKS_PER_READ) {
         const batch = await this.readChunks(descriptors.slice(start, start + HISTORY_CHUNKS_PER_READ));
-        for (const chunk of batch) this.records.parseChunk(chunk);
-        chunks.push(...batch);
+        chunks.push(...batch.map(toParsedChunk));
       }
       return chunks;
     } catch {

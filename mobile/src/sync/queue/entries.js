@@ -32,8 +32,13 @@ export function getEntryDefinition(entry) {
 
 export const toRecordKey = (collection, id) => `${collection}/${id}`;
 
+const documentKeysByOperation = new WeakMap();
+
 /** Returns the key that the operations of one document share. An operation without a document stands alone. */
 export function getDocumentKey(operation) {
-  const document = getOperationDocument(operation);
-  return document ? toRecordKey(document.collection, document.id) : operation.id;
+  if (!documentKeysByOperation.has(operation)) {
+    const document = getOperationDocument(operation);
+    documentKeysByOperation.set(operation, document ? toRecordKey(document.collection, document.id) : operation.id);
+  }
+  return documentKeysByOperation.get(operation);
 }

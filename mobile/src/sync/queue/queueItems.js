@@ -18,7 +18,7 @@ export function groupEntriesByDocument(entries) {
 // A confirmation replaces the whole order, so the last one counts. Other edits build on the first operation.
 const findMainEntry = (entries) => entries.findLast(isConfirmation) ?? entries[0];
 
-function buildQueueItem(key, entries, heldEntries) {
+function buildQueueItem(key, entries, waitsFor) {
   const failedEntry = findMainEntry(entries.filter(({ status }) => status === 'failed'));
   const mainEntry = failedEntry ?? findMainEntry(entries);
   const operations = entries.map(({ operation }) => operation);
@@ -30,10 +30,24 @@ function buildQueueItem(key, entries, heldEntries) {
     tmpNumber: mainEntry.operation.payload.tmpNumber,
     state: failedEntry ? 'failed' : 'pending',
     error: failedEntry?.error,
-    waitsFor: heldEntries.get(entries.find((entry) => heldEntries.has(entry))),
+    waitsFor,
     operation: mainEntry.operation,
     operations,
   };
+}
+
+// Entries are immutable, so a commit builds only the items that it changes.
+const builtItemsByFirstEntry = new WeakMap();
+
+function getQueueItem(key, entries, heldEntries) {
+  const waitsFor = heldEntries.get(entries.find((entry) => heldEntries.has(entry)));
+  const built = builtItemsByFirstEntry.get(entries[0]);
+  const hasSameEntries =
+    built?.entries.length === entries.length && entries.every((entry, index) => entry === built.entries[index]);
+  if (hasSameEntries && built.item.waitsFor?.id === waitsFor?.id) return built.item;
+  const item = buildQueueItem(key, entries, waitsFor);
+  builtItemsByFirstEntry.set(entries[0], { entries, item });
+  return item;
 }
 
 /**
@@ -42,5 +56,5 @@ function buildQueueItem(key, entries, heldEntries) {
  * `operation` is the one that Fix corrects.
  */
 export function buildQueueItems(entries, heldEntries) {
-  return [...groupEntriesByDocument(entries)].map(([key, group]) => buildQueueItem(key, group, heldEntries));
+  return [...groupEntriesByDocument(entries)].map(([key, group]) => getQueueItem(key, group, heldEntries));
 }
