@@ -3,6 +3,7 @@ import { Random } from '@roadtill/dev/demo/Random.js';
 import { listTables, pushOperations, selectStoredRecords } from '@roadtill/server';
 import { buildOperation } from '@roadtill/server/test';
 import { checkBooks } from './checks/checkBooks.js';
+import { checkDayCloses } from './checks/checkDayCloses.js';
 import { checkDevice } from './checks/checkDevice.js';
 import { checkSaves } from './checks/checkSaves.js';
 import { setUpCompany } from './setUpCompany.js';
@@ -74,6 +75,7 @@ export class Episode {
 
     const books = await this.loadBooks();
     checkBooks(books, this.decimals);
+    checkDayCloses(books);
     await this.runForEachUser(async (user) => {
       checkSaves(books, user, this.decimals);
       await checkDevice(user, books);

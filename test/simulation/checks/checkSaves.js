@@ -14,7 +14,10 @@ const indexById = (records) => new Map(records.map((record) => [record.id, recor
 function listCurrentSaves({ savesById }) {
   const getKey = ({ id, type, payload }) => (DOCUMENT_COLLECTIONS_BY_TYPE[type] ? payload.id : id);
   const savesByKey = new Map([...savesById.values()].map((save) => [getKey(save.operation), save]));
-  return [...savesByKey.values()].filter(({ isRetracted }) => !isRetracted);
+  // A failed notification.read is dropped on purpose, and its notifications show as unread again.
+  return [...savesByKey.values()].filter(
+    ({ operation, isRetracted }) => !isRetracted && operation.type !== 'notification.read',
+  );
 }
 
 /** Tells whether a Manager dismissed the operation's document, or a later confirmation of its order replaced it. */
