@@ -117,5 +117,5 @@ const useStyles = createStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   scaleLine: { height: 2, backgroundColor: colors.secondaryText },
-  scaleText: { fontSize: 12 },
+  scaleText: { fontSize: 12, backgroundColor: colors.mapGround },
 }));

@@ -7,7 +7,7 @@ const GRID_SPACING = 32;
 const PIN_RADIUS = 13;
 const CROWDED_PIN_RADIUS = 10;
 const MAX_UNCROWDED_PIN_COUNT = 15;
-const SQUARE_PIXELS_PER_TITLE = 18_000;
+const SQUARE_PIXELS_PER_TITLE = 9000;
 // From the left edge to the right, so that a title stays inside the sketch.
 const TITLE_ANCHORS = ['start', 'middle', 'middle', 'middle', 'end'];
 
