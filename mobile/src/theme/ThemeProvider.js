@@ -4,6 +4,8 @@ import { useColorScheme, useWindowDimensions } from 'react-native';
 import { buildTheme } from './buildTheme.js';
 
 const MIN_WIDE_WIDTH = 900;
+// Below this, the sidebar leaves too little room for wide gutters and full-size table text.
+const MIN_EXTRA_WIDE_WIDTH = 1150;
 const MIN_REGULAR_WIDTH = 360;
 
 const ThemeContext = createContext(buildTheme());
@@ -28,9 +30,13 @@ export function ThemeProvider({ children }) {
   const isDark = useColorScheme() === 'dark';
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= MIN_WIDE_WIDTH;
+  const isExtraWide = width >= MIN_EXTRA_WIDE_WIDTH;
   // Large text leaves as little room as a small screen does.
   const isNarrow = width / fontScale < MIN_REGULAR_WIDTH;
-  const theme = useMemo(() => buildTheme({ isDark, isWide, isNarrow }), [isDark, isWide, isNarrow]);
+  const theme = useMemo(
+    () => buildTheme({ isDark, isWide, isExtraWide, isNarrow }),
+    [isDark, isWide, isExtraWide, isNarrow],
+  );
   const controlTheme = useMemo(() => buildControlTheme(theme), [theme]);
 
   return (

@@ -43,7 +43,8 @@ export function ListRow({
   const isInStackedList = useContext(StackedRowsContext);
   const isCrowded = isNarrow || Boolean(leading) || `${title}${value}`.length > MAX_INLINE_LENGTH;
   const isStacked = !isWide && (isInStackedList || isCrowded);
-  const isValueBelow = !isWide && String(value).length > (isNarrow ? MAX_NARROW_VALUE_LENGTH : MAX_VALUE_LENGTH);
+  const isValueBelow =
+    !isWide && String(value).length > (isNarrow || leading ? MAX_NARROW_VALUE_LENGTH : MAX_VALUE_LENGTH);
   const mainStyle = [styles.main, trailing && styles.mainBeforeControl];
 
   const figures =
@@ -51,7 +52,7 @@ export function ListRow({
       <View style={[styles.figures, isStacked && styles.stackedFigures, isValueBelow && styles.figuresBelow]}>
         {status}
         {hasValue && (
-          <View style={styles.value}>
+          <View style={!isValueBelow && styles.value}>
             <Text variant="amount" tone={valueTone}>
               {value}
             </Text>

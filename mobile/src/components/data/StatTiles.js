@@ -41,6 +41,6 @@ export function StatTiles({ stats }) {
 
 const useStyles = createStyles(({ isNarrow, isWide }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: isWide ? 12 : 8 },
-  tile: { flexGrow: 1, flexBasis: isWide ? 160 : '45%', paddingHorizontal: isNarrow ? 10 : 16 },
+  tile: { flexGrow: 1, flexBasis: isWide ? 144 : '45%', paddingLeft: isNarrow ? 12 : 16, paddingRight: 8 },
   longTile: { flexBasis: 240 },
 }));

@@ -77,17 +77,17 @@ export function Table({ columns, data, onRowPress, keyExtractor = (item) => item
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isExtraWide }) => ({
   row: {
     minHeight: 53,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 16,
-    paddingHorizontal: 20,
+    gap: isExtraWide ? 16 : 8,
+    paddingHorizontal: isExtraWide ? 20 : 12,
     paddingVertical: 4,
   },
   head: { minHeight: 44, backgroundColor: colors.page },
   cell: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 4 },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, ...(!isExtraWide && { fontSize: 13, lineHeight: 18 }) },
   number: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 }));

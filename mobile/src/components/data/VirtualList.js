@@ -6,6 +6,9 @@ import { Platform } from 'react-native';
 // FlashList would otherwise hold the scroll position on a row, hiding rows inserted above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
 
+// FlashList's default on a phone. Its browser default is twice that, which slows every search keystroke.
+const DRAW_DISTANCE = 250;
+
 const getId = (item) => item.id;
 
 /** A FlashList with the app's defaults. It scrolls to the top when `filterKey` changes. */
@@ -22,6 +25,7 @@ export function VirtualList({ filterKey, keyExtractor = getId, ...listProps }) {
   return (
     <FlashList
       ref={listRef}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={keyExtractor}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
       keyboardShouldPersistTaps="handled"

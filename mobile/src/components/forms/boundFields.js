@@ -1,4 +1,3 @@
-import { Checkbox } from '../inputs/Checkbox.js';
 import { DateField } from '../inputs/DateField.js';
 import { useValidInputGuard } from '../inputs/InputScope.js';
 import { MoneyField, NumberField } from '../inputs/NumberField.js';
@@ -33,4 +32,3 @@ export const FormSelectField = bindField(SelectField);
 export const FormPickerField = bindField(PickerField);
 export const FormDateField = bindField(DateField);
 export const FormSwitchRow = bindField(SwitchRow);
-export const FormCheckbox = bindField(Checkbox);

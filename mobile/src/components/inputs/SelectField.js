@@ -13,6 +13,7 @@ export function PressableField({
   placeholder = 'Choose',
   icon,
   size,
+  hasChevron,
   disabled,
   onPress,
   style,
@@ -23,6 +24,7 @@ export function PressableField({
       placeholder={placeholder}
       icon={icon}
       size={size}
+      hasChevron={hasChevron}
       hasError={Boolean(error)}
       disabled={disabled}
     />

@@ -64,6 +64,6 @@ const useStyles = createStyles(({ colors, isWide, sizes }) => ({
     alignItems: 'center',
     justifyContent: 'flex-end',
     minWidth: sizes.target + 6,
-    ...(isWide ? { gap: 12 } : { paddingRight: sizes.gutter }),
+    ...(isWide ? { gap: 12, flexWrap: 'wrap', maxWidth: '72%' } : { paddingRight: sizes.gutter }),
   },
 }));

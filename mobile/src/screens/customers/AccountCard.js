@@ -13,6 +13,7 @@ import {
   Text,
 } from '../../components/index.js';
 import { useFormatters, useServices, useToday } from '../../store/index.js';
+import { useTheme } from '../../theme/index.js';
 import { describeTerms } from './describeTerms.js';
 
 const NEARLY_USED_FRACTION = 0.85;
@@ -43,6 +44,7 @@ function CreditBar({ customer }) {
 }
 
 export function AccountCard({ customer, openInvoices }) {
+  const { isNarrow } = useTheme();
   const { links } = useServices();
   const { formatMoney } = useFormatters();
   const today = useToday();
@@ -52,7 +54,7 @@ export function AccountCard({ customer, openInvoices }) {
   return (
     <Card>
       <Row gap={12} align="flex-start">
-        <Avatar name={customer.name} size={44} />
+        {!isNarrow && <Avatar name={customer.name} size={44} />}
         <Stack gap={2} flex={1}>
           <Text variant="heading" role="heading" aria-level={2}>
             {customer.name}
@@ -63,7 +65,7 @@ export function AccountCard({ customer, openInvoices }) {
             </Text>
           ) : null}
           <Text variant="caption" selectable>
-            {joinDetails(customer.code, describeTerms(customer), customer.phone)}
+            {joinDetails(customer.code, describeTerms(customer), !isNarrow && customer.phone)}
           </Text>
           <SyncStatePill collection="customers" id={customer.id} />
         </Stack>

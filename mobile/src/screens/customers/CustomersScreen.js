@@ -73,7 +73,7 @@ export function CustomersScreen({ navigation, route }) {
   const columns = [
     { title: 'Customer', flex: 2.2, isStrong: true, render: ({ name }) => name },
     { title: 'Code', flex: 0.9, render: ({ code }) => code },
-    { title: 'Phone', flex: 1.3, render: ({ phone }) => phone },
+    { title: 'Phone', flex: 1.7, render: ({ phone }) => phone },
     { title: 'Terms', flex: 1.2, render: describeTerms },
     { title: 'Overdue', flex: 1.2, align: 'right', render: renderOverduePill },
     { title: 'Balance', flex: 1.3, align: 'right', isStrong: true, render: ({ balance }) => formatMoney(balance) },

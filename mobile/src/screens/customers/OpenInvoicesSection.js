@@ -28,5 +28,5 @@ export function OpenInvoicesSection({ invoices }) {
     />
   );
 
-  return <ExpandableSection title="Open invoices" items={invoices} initialCount={5} renderRow={renderRow} />;
+  return <ExpandableSection title="Open invoices" items={invoices} initialCount={3} renderRow={renderRow} />;
 }

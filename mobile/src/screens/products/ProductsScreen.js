@@ -2,13 +2,13 @@ import { searchProducts } from '@roadtill/core';
 import { useMemo, useState } from 'react';
 import {
   Banner,
-  Button,
-  ButtonRow,
   DataList,
   EmptyState,
   FilterBar,
   HeaderAction,
+  LinkButton,
   ListRow,
+  Row,
   Screen,
   SelectField,
   Text,
@@ -44,6 +44,16 @@ function OfflineStockBanner({ lastSyncAt }) {
       icon="cloud-offline"
       message={`Stock as of ${formatDateTime(lastSyncAt)}, with this device’s changes since.`}
     />
+  );
+}
+
+function RelatedLinks({ links }) {
+  return (
+    <Row gap={24} justify="flex-end" wrap>
+      {links.map((link) => (
+        <LinkButton key={link.title} isInline {...link} />
+      ))}
+    </Row>
   );
 }
 
@@ -93,12 +103,10 @@ export function ProductsScreen({ navigation }) {
   const listedProducts = useMemo(() => selectProducts(products, filter, group), [products, filter, group]);
   const { query, setQuery, results } = useSearch(listedProducts, searchProducts);
 
-  const relatedButtons = [
+  const relatedLinks = [
     { icon: 'albums', title: 'Listed groups', onPress: linkTo('ListedGroups') },
     { icon: 'gift', title: 'Promotions', onPress: linkTo('Promotions') },
-  ]
-    .filter(({ onPress }) => onPress)
-    .map((link) => <Button key={link.title} kind="secondary" size="small" {...link} />);
+  ].filter(({ onPress }) => onPress);
 
   const columns = [
     { title: 'Product', flex: 3, isStrong: true, render: ({ name }) => name },
@@ -139,6 +147,7 @@ export function ProductsScreen({ navigation }) {
           isLabelHidden
           size="small"
           icon="cube"
+          hasChevron
           options={warehouses.map(({ id, name }) => ({ value: id, label: name }))}
           value={warehouse.id}
           onChange={selectWarehouse}
@@ -152,7 +161,7 @@ export function ProductsScreen({ navigation }) {
       scroll={false}
       actions={
         <>
-          {isWide && relatedButtons}
+          {isWide && relatedLinks.map((link) => <HeaderAction key={link.title} {...link} />)}
           {isWide && <ExportButton name="products" />}
           {addProduct && <HeaderAction kind="primary" icon="add" title="New product" onPress={addProduct} />}
         </>
@@ -167,7 +176,7 @@ export function ProductsScreen({ navigation }) {
         toolbar={products.length > 0 && toolbar}
         header={[
           !isOnline && lastSyncAt && warehouse && <OfflineStockBanner key="offline" lastSyncAt={lastSyncAt} />,
-          !isWide && !query && relatedButtons.length > 0 && <ButtonRow key="related">{relatedButtons}</ButtonRow>,
+          !isWide && !query && relatedLinks.length > 0 && <RelatedLinks key="related" links={relatedLinks} />,
         ]}
         empty={<NoProducts hasProducts={products.length > 0} query={query} onAdd={addProduct} />}
       />
