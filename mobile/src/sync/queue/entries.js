@@ -10,6 +10,7 @@ import { getOperationDefinition, getOperationDocument } from '@roadtill/core';
  * - `summary`: `{ customerId, amount }`, for the Sync queue.
  * - `references`: `[{ collection, record }]` that it needs for replay and that the cache might not keep.
  * - `cachedEpoch`: set after a server restore, on an entry whose effects the cache of that epoch already holds.
+ * - `predatesRestore`, `retriedForChangeAt`: see `retryRestoreFailures`.
  */
 
 /** The one kind of entry that is not a core operation. Its payload is `{ id, base64Png }`. */

@@ -47,6 +47,9 @@ export function listVisibleEntries(queue, cache) {
   );
 }
 
+// Review items get their ids from the server, so one that a restore lost comes back as another item.
+const isObsoleteReview = ({ predatesRestore, operation }) => predatesRestore && operation.type.startsWith('review.');
+
 /** Returns the ids of the entries that leave the queue after a pull: `postedIds` go on to the archive. */
 export function findSettledIds(queue, cache) {
   const entries = queue.listEntries();
@@ -59,7 +62,8 @@ export function findSettledIds(queue, cache) {
     const isPulled = entry.status === 'applied' && (isSignatureEntry(entry) || isEntryCached(entry, queue, cache));
     const wasPostedByManager = item?.state === 'posted' && item.operations.some((operation) => operation.id === id);
     if (isPulled || wasPostedByManager) postedIds.push(id);
-    else if (item || (entry.status === 'failed' && isSilentEntry(entry))) droppedIds.push(id);
+    else if (item || (entry.status === 'failed' && (isSilentEntry(entry) || isObsoleteReview(entry))))
+      droppedIds.push(id);
   }
   return { postedIds, droppedIds };
 }

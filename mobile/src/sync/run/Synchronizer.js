@@ -7,6 +7,7 @@ import { HistoryDownloader } from './HistoryDownloader.js';
 import { PagedPull } from './PagedPull.js';
 import { pushQueue } from './pushQueue.js';
 import { compactQueue, isCompactionDue, requeueAfterRestore, settleQueue } from './queueMaintenance.js';
+import { retryRestoreFailures } from './retryRestoreFailures.js';
 
 /** The steps of a sync run. The scheduler calls them under the user's sync lock. */
 export class Synchronizer {
@@ -31,6 +32,7 @@ export class Synchronizer {
       await requeueAfterRestore(this.replica);
       await this.pushAndPull();
     }
+    while (await retryRestoreFailures(this.replica)) await this.pushAndPull();
   }
 
   /** Does a bounded share of the work that follows an exchange. Returns whether more is left. */

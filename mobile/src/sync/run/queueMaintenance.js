@@ -56,7 +56,7 @@ export function requeueAfterRestore(replica) {
     });
     const entries = [...postedEntries.map((entry) => prepareResend(entry, cache.epoch)), ...queuedEntries];
     // An interrupted compaction leaves an operation in both the archive and the journal.
-    const entriesById = new Map(entries.map((entry) => [getEntryId(entry), entry]));
+    const entriesById = new Map(entries.map((entry) => [getEntryId(entry), { ...entry, predatesRestore: true }]));
     await replica.rewriteQueue({ entries: [...entriesById.values()], checkpoint: null, epoch: queue.epoch + 1 });
     await archive.clear();
     replica.fetchedRecords = new RecordStore();
