@@ -59,7 +59,7 @@ export const IMPORT_KINDS = {
       { name: 'dueDate', label: 'Due date', type: 'date', hint: 'Follows each customer’s terms.' },
       { name: 'amount', label: 'Amount due', type: 'money', isRequired: true },
       { name: 'type', label: 'Type', type: 'documentType', hint: 'A negative amount is a credit.' },
-      { name: 'status', label: 'Status', type: 'text', hint: 'Every row is still open.' },
+      { name: 'status', label: 'Status', type: 'text', hint: 'Without it, every row counts as unpaid.' },
       CURRENCY_FIELD,
     ],
   },

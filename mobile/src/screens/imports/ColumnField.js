@@ -2,19 +2,27 @@ import { SelectField } from '../../components/index.js';
 
 const NO_COLUMN = { value: null, label: 'Not imported' };
 
+function getHint({ name, label, hint }, chosenColumns) {
+  const column = chosenColumns.find(({ example }) => example);
+  if (!column) return hint;
+  return column.negatedField === name
+    ? `A yes here means not ${label.toLowerCase()}.`
+    : `For example: ${column.example}`;
+}
+
 /** Chooses the columns of the file that fill `field`. `value` is a list of column ids. */
 export function ColumnField({ field, columns, value, onChange, ...fieldProps }) {
-  const { label, hint, isMultiple, isRequired } = field;
+  const { label, isMultiple, isRequired } = field;
   const options = columns.map(({ id, heading, example }) => ({
     value: id,
     label: heading || `Column ${id}`,
     description: `Column ${id} · ${example || 'empty'}`,
   }));
-  const examples = value.map((id) => columns.find((column) => column.id === id).example).filter(Boolean);
+  const chosenColumns = value.map((id) => columns.find((column) => column.id === id));
   const sharedProps = {
     label,
     placeholder: isRequired || fieldProps.error ? 'Choose a column' : NO_COLUMN.label,
-    hint: examples.length > 0 ? `For example: ${examples[0]}` : hint,
+    hint: getHint(field, chosenColumns),
     ...fieldProps,
   };
 

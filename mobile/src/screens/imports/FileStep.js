@@ -56,7 +56,7 @@ export function FileStep({ kind, title, source }) {
           <ListRow
             icon="download"
             title="Download the template"
-            subtitle="Or use an export from your old system as it is"
+            subtitle="Your old system’s export works too"
             onPress={templateDownload.handlePress}
           />
         </ListCard>

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Banner, Button, getErrorMessage, Screen, StatTiles } from '../../components/index.js';
 import { useDialogs } from '../../hooks/index.js';
 import { useFormatters, useSyncStatus } from '../../store/index.js';
+import { useTheme } from '../../theme/index.js';
 import { OfflineNotice } from '../account/index.js';
 import { getStatusLabel } from './labels.js';
 import { RowList } from './RowList.js';
@@ -27,8 +28,7 @@ function OutcomeBanner({ counts, pendingCount, hasStarted, error }) {
       />
     );
   }
-  const advice =
-    counts.refused > 0 && `Correct the ${formatCount(counts.refused, 'refused row')} in the file and import it again.`;
+  const advice = counts.refused > 0 && 'Correct the refused rows in the file and import it again.';
   if (hasStarted) return <Banner tone={advice ? 'attention' : 'success'} title="Import finished" message={advice} />;
   if (pendingCount === 0) {
     return (
@@ -52,6 +52,7 @@ export function PreviewStep({ kind, title, run, onDone }) {
   const { confirm } = useDialogs();
   const { formatMoney } = useFormatters();
   const { isOnline } = useSyncStatus();
+  const { isWide } = useTheme();
   const summary = useMemo(() => summarizeRows(run.rows), [run.rows]);
   const { counts, pendingCount, hasStarted, netAmount } = summary;
   const isFinished = hasStarted && pendingCount === 0;
@@ -65,11 +66,16 @@ export function PreviewStep({ kind, title, run, onDone }) {
     if (kind !== 'invoices' || hasStarted || (await confirmOpeningBalances())) await run.apply();
   }
 
-  const stats = IMPORT_STATUSES.filter((status) => status !== 'skipped' || counts.skipped > 0).map((status) => ({
+  const statusStats = IMPORT_STATUSES.filter((status) => status !== 'skipped' || counts.skipped > 0).map((status) => ({
     label: getStatusLabel(status, isFinished),
     value: counts[status].toLocaleString(),
     tone: status === 'refused' && counts.refused > 0 ? 'danger' : undefined,
   }));
+  // On a phone the filter pills alone carry the counts, which leaves room for the rows.
+  const stats = [
+    ...(isWide ? statusStats : []),
+    kind === 'invoices' && { label: 'Net amount due', value: formatMoney(netAmount) },
+  ];
   const footer =
     pendingCount > 0 ? (
       <Button title={`Import ${formatCount(pendingCount, 'row')}`} disabled={!isOnline} onPress={applyImport} />
@@ -88,9 +94,7 @@ export function PreviewStep({ kind, title, run, onDone }) {
           <>
             {pendingCount > 0 && <OfflineNotice activity="Importing" />}
             <OutcomeBanner {...summary} error={run.error} />
-            <StatTiles
-              stats={[...stats, kind === 'invoices' && { label: 'Net amount due', value: formatMoney(netAmount) }]}
-            />
+            {stats.some(Boolean) && <StatTiles stats={stats} />}
           </>
         }
       />

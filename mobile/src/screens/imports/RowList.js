@@ -21,7 +21,7 @@ export function RowList({ kind, rows, counts, isFinished, header }) {
 
   const statusOptions = IMPORT_STATUSES.filter((status) => counts[status] > 0).map((status) => ({
     value: status,
-    label: getStatusLabel(status, isFinished),
+    label: `${getStatusLabel(status, isFinished)} (${counts[status].toLocaleString()})`,
   }));
   const columns = [
     { title: 'Row', width: 60, render: getRowKey },
@@ -61,14 +61,13 @@ export function RowList({ kind, rows, counts, isFinished, header }) {
       header={
         <>
           {header}
-          {statusOptions.length > 1 && (
-            <FilterPills
-              wrap
-              options={[{ value: 'all', label: 'All' }, ...statusOptions]}
-              value={filter}
-              onChange={setFilter}
-            />
-          )}
+
+          <FilterPills
+            wrap
+            options={[{ value: 'all', label: 'All' }, ...statusOptions]}
+            value={filter}
+            onChange={setFilter}
+          />
         </>
       }
     />

@@ -1,5 +1,5 @@
 import { findTable } from './columns/findTable.js';
-import { createHeadingScorer } from './columns/matchColumns.js';
+import { createHeadingScorer, findNegatedField } from './columns/matchColumns.js';
 import { resolveMapping } from './columns/resolveMapping.js';
 import { readSheets } from './files/readSheets.js';
 import { QuestionList } from './QuestionList.js';
@@ -12,7 +12,7 @@ import { readRows } from './rows/readRows.js';
 export async function readImportFile(bytes, { kind, currency, mapping = {}, answers = {} }) {
   const questions = new QuestionList(answers);
   const scoreHeadings = createHeadingScorer(kind, currency);
-  const table = findTable(await readSheets(bytes, scoreHeadings), { scoreHeadings, questions });
+  const table = findTable(await readSheets(bytes, { currency, scoreHeadings }), { scoreHeadings, questions });
   if (!table)
     return { columns: [], mapping: {}, mappingErrors: {}, questions: questions.items, rowCount: 0, rows: null };
 
@@ -20,7 +20,12 @@ export async function readImportFile(bytes, { kind, currency, mapping = {}, answ
   const rows = readRows(table, { kind, currency, columnsByField, questions });
   const isResolved = Object.keys(mappingErrors).length === 0 && !questions.hasUnanswered;
   return {
-    columns: table.columns.map(({ id, heading, example }) => ({ id, heading, example })),
+    columns: table.columns.map(({ id, heading, example }) => ({
+      id,
+      heading,
+      example,
+      negatedField: findNegatedField(heading, currency),
+    })),
     mapping: Object.fromEntries(
       Object.entries(columnsByField).map(([name, columns]) => [name, columns.map(({ id }) => id)]),
     ),

@@ -1,4 +1,4 @@
-import { isNegatedHeading } from '../columns/matchColumns.js';
+import { findNegatedField } from '../columns/matchColumns.js';
 import { quoteCell } from './cellText.js';
 import { createConventionReader } from './conventions.js';
 import { DATE_ORDER_CONVENTION, readDate } from './dateCells.js';
@@ -30,7 +30,7 @@ const isBlank = (cell) => cell === undefined || cell === '' || cell === 'NULL';
 /** Returns a function that reads `column` of a row as `field`: `{ value }`, `{ error }`, or `{}` for a blank cell. */
 export function createColumnReader(field, column, { rows, currency, questions }) {
   const { read, convention } = CELL_TYPES[field.type];
-  const isNegated = field.type === 'boolean' && isNegatedHeading(field.name, column.heading);
+  const isNegated = findNegatedField(column.heading, currency) === field.name;
 
   function readInConvention(cell, conventionName) {
     if (cell.length > MAX_CELL_LENGTH) return { error: 'is too long' };

@@ -1,7 +1,7 @@
 import { dateSchema, normalizeDigits } from '@roadtill/core';
 
 const MONTH_NAMES = 'january february march april may june july august september october november december'.split(' ');
-// Spreadsheets put a two-digit year in the last century from here on.
+// A two-digit year from here on is in the last century.
 const CENTURY_PIVOT = 50;
 
 const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/;
@@ -49,5 +49,6 @@ export function readDate(cell, { convention }) {
     // Most wrong orders fail the pattern, which is much cheaper than a schema error.
     if (/^\d{4}-(?:0\d|1[0-2])-\d\d$/.test(value) && dateSchema.safeParse(value).success) return { value };
   }
+  if (/^\d{5}(?:[.,]\d+)?$/.test(cell)) return { error: 'is a number. Format the column as dates in the spreadsheet' };
   return { error: 'is not a date. Write it like 2026-03-31' };
 }

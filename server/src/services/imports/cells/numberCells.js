@@ -9,6 +9,7 @@ const NOT_A_NUMBER = { error: 'is not a number' };
 
 // The prefix, the digits with their separators, and the suffix. A point after a letter belongs to the prefix: "Rs.50".
 const NUMBER_PARTS_PATTERN = /^(\D*?)((?:(?<!\p{L})[.,])?\d(?:.*\d)?)(\D*)$/u;
+const SCIENTIFIC_PATTERN = /^-?[\d.,]+e[+-]?\d+$/i;
 const SIGN_MARKS_PATTERN = /[-−–+()]|\b[cd]r\b/gi;
 const POSITIVE_MARKS = ['', '+', 'dr'];
 const NEGATIVE_MARKS = ['-', '−', '–', '()', 'cr'];
@@ -22,6 +23,7 @@ export const DECIMAL_CONVENTION = {
 /** Reads a number with accounting negatives and, if `currency` is given, that currency's sign. */
 function readNumber(cell, convention, currency) {
   if (typeof cell === 'number') return Number.isFinite(cell) ? { value: removeFloatNoise(cell) } : NOT_A_NUMBER;
+  if (SCIENTIFIC_PATTERN.test(cell)) return { error: 'may have been rounded by the spreadsheet. Write it in full' };
   // "12,-" is a whole amount, not a negative one.
   const text = normalizeDigits(cell)
     .replace(/\p{Cf}/gu, '')

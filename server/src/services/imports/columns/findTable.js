@@ -3,7 +3,7 @@ import { quoteCell, truncateCell } from '../cells/cellText.js';
 import { createRowLimitError, createUnreadableError } from '../files/fileErrors.js';
 import { findHeader } from './findHeader.js';
 
-export const MAX_COLUMN_COUNT = 500;
+const MAX_COLUMN_COUNT = 500;
 
 function getColumnLetters(index) {
   const prefix = index >= 26 ? getColumnLetters(Math.floor(index / 26) - 1) : '';

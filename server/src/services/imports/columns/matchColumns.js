@@ -21,8 +21,10 @@ function getHeadingKey(heading, currency) {
   return normalizeHeading(isDropped ? stem : text);
 }
 
-export function isNegatedHeading(fieldName, heading) {
-  return parseHeadingList(NEGATED_HEADINGS[fieldName]).some((key) => normalizeHeading(heading).includes(key));
+/** Returns the name of the field whose opposite `heading` states, such as "active" for "Discontinued". */
+export function findNegatedField(heading, currency) {
+  const key = getHeadingKey(heading, currency).replace(/^is/, '');
+  return Object.keys(NEGATED_HEADINGS).find((name) => parseHeadingList(NEGATED_HEADINGS[name]).includes(key));
 }
 
 /** Returns `scoreHeadings(cells)`, the number of distinct known headings in a row. A one-cell title scores 0. */

@@ -1,10 +1,10 @@
 import { decodeSpreadsheetText, RuleError } from '@roadtill/core';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
-import { listPaddedWidths, restoreDisplayedText } from './displayedText.js';
+import { listDisplayFormats, restoreDisplayedText } from './displayedText.js';
 import { createUnreadableError } from './fileErrors.js';
 
-export const MAX_UNZIPPED_MEGABYTES = 150;
+const MAX_UNZIPPED_MEGABYTES = 150;
 
 // fflate never writes more than an entry's declared size, so the declared sizes bound memory.
 function unzipXmlEntries(bytes) {
@@ -20,11 +20,11 @@ function unzipXmlEntries(bytes) {
   });
 }
 
-function prepareWorkbook(bytes) {
+function prepareWorkbook(bytes, currency) {
   const entries = unzipXmlEntries(bytes);
-  const paddedWidths = listPaddedWidths(strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()));
+  const displayFormats = listDisplayFormats(strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()), currency);
   for (const name of Object.keys(entries).filter((path) => path.startsWith('xl/worksheets/'))) {
-    entries[name] = strToU8(restoreDisplayedText(strFromU8(entries[name]), paddedWidths));
+    entries[name] = strToU8(restoreDisplayedText(strFromU8(entries[name]), displayFormats));
   }
   return zipSync(entries, { level: 0 });
 }
@@ -37,10 +37,10 @@ function convertCell(value) {
 }
 
 /** Returns `[{ name, rows: [{ rowNumber, cells }] }]` without empty rows. A cell is a string or a number. */
-export async function readWorkbook(bytes) {
+export async function readWorkbook(bytes, currency) {
   let sheets;
   try {
-    sheets = await readExcelFile(prepareWorkbook(bytes));
+    sheets = await readExcelFile(prepareWorkbook(bytes, currency));
   } catch (error) {
     if (error instanceof RuleError) throw error;
     throw createUnreadableError('This file is damaged or is not an .xlsx workbook. Save it again as .xlsx or CSV.');

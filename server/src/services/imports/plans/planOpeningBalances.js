@@ -10,7 +10,7 @@ import { v5 as createNameBasedId } from 'uuid';
 import { z } from 'zod';
 import { selectStoredRecords } from '../../records/selectRecords.js';
 import { quoteCell } from '../cells/cellText.js';
-import { isCreditRow } from '../rows/isCreditRow.js';
+import { getDocumentNumberKey, isCreditRow } from '../rows/documentRows.js';
 
 // A document's id is derived from its customer and number, which is how a later run finds it. Never change this.
 const ID_NAMESPACE = 'b6f0c1de-52a7-4c39-9d41-7e8a30f5c264';
@@ -59,7 +59,7 @@ function planDocument(row, customerId, { records, formatters }) {
   const { number, date } = row;
   const isCredit = isCreditRow(row);
   const { type, collection, issuedIndex } = isCredit ? CREDIT : INVOICE;
-  const id = createNameBasedId([type, customerId, toLookupKey(number)].join('\n'), ID_NAMESPACE);
+  const id = createNameBasedId([type, customerId, getDocumentNumberKey(number)].join('\n'), ID_NAMESPACE);
   const payload = {
     id,
     customerId,

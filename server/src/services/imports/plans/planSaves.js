@@ -10,6 +10,8 @@ import {
 import { z } from 'zod';
 
 const NEW_PRODUCT_DEFAULTS = { uom: 'unit', taxable: true };
+// The length of the longest barcode.
+const MAX_PADDED_KEY_LENGTH = 14;
 
 function planAddition(type, fields) {
   return { status: 'added', after: fields, operation: { type, payload: { id: randomUUID(), ...fields } } };
@@ -28,8 +30,7 @@ function isContainedAddress(address, storedAddress) {
   return address.split(/[,\n]/).every((part) => storedParts.includes(toLookupKey(part)));
 }
 
-function planCustomer({ code, isAddressPartial, ...fields }, records) {
-  const [customer] = records.find(CUSTOMERS_BY_CODE_KEY, toLookupKey(code));
+function planCustomer({ code, isAddressPartial, ...fields }, customer) {
   if (!customer) {
     if (!fields.name) return { status: 'refused', message: 'A new customer needs a name.' };
     return planAddition('customer.save', { code, ...fields });
@@ -39,20 +40,36 @@ function planCustomer({ code, isAddressPartial, ...fields }, records) {
   return planUpdate('customer.save', customer, fields);
 }
 
-function planProduct({ sku, ...fields }, records) {
-  const [product] = records.find(PRODUCTS_BY_SKU_KEY, toLookupKey(sku));
+function planProduct({ sku, ...fields }, product) {
   if (product) return planUpdate('product.save', product, fields);
   const missingName = ['name', 'price'].find((name) => fields[name] === undefined);
   if (missingName) return { status: 'refused', message: `A new product needs a ${missingName}.` };
   return planAddition('product.save', { sku, ...NEW_PRODUCT_DEFAULTS, ...fields });
 }
 
+/** Returns the keys that a spreadsheet would have saved as the number `key`. */
+function listPaddedKeys(key) {
+  if (!/^[1-9]\d*$/.test(key)) return [];
+  return Array.from({ length: MAX_PADDED_KEY_LENGTH - key.length }, (_, index) => '0'.repeat(index + 1) + key);
+}
+
 function createSavePlanner({ schema, index, keyField, planRow }) {
+  function matchRow(row, records) {
+    const key = row[keyField];
+    const [record] = records.find(index, toLookupKey(key));
+    const paddedRecords = record ? [] : listPaddedKeys(key).flatMap((paddedKey) => records.find(index, paddedKey));
+    const original = paddedRecords.find(({ name }) => !row.name || name === row.name);
+    if (!original) return planRow(row, record);
+    const message = `${key} looks like ${original[keyField]} without its zeros. Format the column as text and put them back.`;
+    return { status: 'refused', message };
+  }
+
   return {
     schema,
     async planRows(rows, { session }) {
-      await session.prefetch((records) => rows.forEach((row) => records.find(index, toLookupKey(row[keyField]))));
-      return rows.map((row) => planRow(row, session.records));
+      const planAll = (records) => rows.map((row) => matchRow(row, records));
+      await session.prefetch(planAll);
+      return planAll(session.records);
     },
   };
 }

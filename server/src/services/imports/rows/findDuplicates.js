@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { toLookupKey } from '@roadtill/core';
-import { isCreditRow } from './isCreditRow.js';
+import { getDocumentNumberKey, isCreditRow } from './documentRows.js';
 
 // Two equal rows of stock or money may be one repeated or two to add up, so `isAdditive` kinds refuse them.
 const IDENTITIES = {
@@ -9,7 +9,11 @@ const IDENTITIES = {
   stock: { noun: 'SKU', getParts: ({ sku, warehouse = '' }) => [sku, warehouse], isAdditive: true },
   invoices: {
     noun: 'customer and number',
-    getParts: (values) => [values.customer, values.number, String(isCreditRow(values))],
+    getParts: (values) => [
+      values.customer,
+      values.number && getDocumentNumberKey(values.number),
+      String(isCreditRow(values)),
+    ],
     isAdditive: true,
   },
 };

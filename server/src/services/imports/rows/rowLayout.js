@@ -3,8 +3,8 @@ const FIGURE_TYPES = ['money', 'limit', 'quantity', 'currency'];
 
 // Some programs end every row but the headings with a delimiter.
 function getUsualCellCount({ headings, rows }) {
-  const counts = rows.map(({ cells }) => cells.length).sort((left, right) => left - right);
-  return Math.max(headings.length, rows.length > 1 ? counts[Math.floor((counts.length - 1) / 2)] : 0);
+  const hasTrailingDelimiter = ({ cells }) => cells.length === rows[0].cells.length && cells.at(-1) === '';
+  return Math.max(headings.length, rows.length > 1 && rows.every(hasTrailingDelimiter) ? rows[0].cells.length : 0);
 }
 
 /** Returns a function that gives `{ status, message }` for a row that is not one well-formed record, else undefined. */
