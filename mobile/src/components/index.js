@@ -1,5 +1,5 @@
 export { Avatar } from './base/Avatar.js';
-export { CountBadge } from './base/CountBadge.js';
+export { CountBadge, formatBadgeCount } from './base/CountBadge.js';
 export { getInitials } from './base/getInitials.js';
 export { Icon } from './base/Icon.js';
 export { joinDetails } from './base/joinDetails.js';

@@ -1,4 +1,5 @@
 import { isManager } from '@roadtill/core';
+import { formatBadgeCount } from '../components/index.js';
 
 // An `isAction` entry opens its screen above the tabs instead of being a tab.
 const ENTRIES = {
@@ -75,7 +76,7 @@ export function listMoreGroups({ tabs, groups }) {
 
 /** Returns the accessible name of a menu entry. */
 export function describeEntry({ label }, count) {
-  return count ? `${label}, ${count} waiting` : label;
+  return count ? `${label}, ${formatBadgeCount(count)} waiting` : label;
 }
 
 /** Returns the screens of the tab navigator, the home screen first. In the wide layout every sidebar entry is one. */

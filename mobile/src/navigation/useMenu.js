@@ -1,4 +1,4 @@
-import { REVIEW_ITEMS_BY_STATE } from '@roadtill/core';
+import { isManager, REVIEW_ITEMS_BY_STATE } from '@roadtill/core';
 import { useMemo } from 'react';
 import { useAllowedScreens } from '../hooks/index.js';
 import { useIndexedRecords, useRecords, useUser } from '../store/index.js';
@@ -10,10 +10,13 @@ export function useMenu() {
   return useMemo(() => buildMenu(user, allowedScreens), [user, allowedScreens]);
 }
 
-/** Returns the number of items that wait for a decision, by screen name. */
+/** Returns the number of items that wait for the user's decision, by screen name. */
 export function useMenuCounts() {
-  return {
+  const user = useUser();
+  const counts = {
     Approvals: useRecords('otpRequests').filter(({ state }) => state === 'pending').length,
     Review: useIndexedRecords(REVIEW_ITEMS_BY_STATE, 'open').length,
+    DayCloses: useRecords('dayCloses').filter(({ state }) => state === 'submitted').length,
   };
+  return isManager(user) ? counts : {};
 }

@@ -4,6 +4,10 @@ import { Text } from './Text.js';
 
 const MAX_COUNT = 99;
 
+export function formatBadgeCount(count) {
+  return count > MAX_COUNT ? `${MAX_COUNT}+` : String(count);
+}
+
 /** Shows nothing at 0. The control that holds it states the count in its accessible name. */
 export function CountBadge({ count, style }) {
   const styles = useStyles();
@@ -11,7 +15,7 @@ export function CountBadge({ count, style }) {
   return (
     <View aria-hidden style={[styles.badge, style]}>
       <Text variant="badge" tone="attention" allowFontScaling={false}>
-        {count > MAX_COUNT ? `${MAX_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRecords, useUser } from '../../store/index.js';
+import { formatBadgeCount } from '../base/CountBadge.js';
 import { IconButton } from '../buttons/IconButton.js';
 
 export function NotificationBell() {
@@ -10,7 +11,7 @@ export function NotificationBell() {
   return (
     <IconButton
       icon="notifications"
-      label={unreadCount > 0 ? `Notifications, ${unreadCount} unread` : 'Notifications'}
+      label={unreadCount > 0 ? `Notifications, ${formatBadgeCount(unreadCount)} unread` : 'Notifications'}
       count={unreadCount}
       onPress={() => navigation.navigate('Notifications')}
     />
