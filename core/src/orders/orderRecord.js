@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits.js';
+import { createDefaultedSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import {
   createListSchema,
@@ -28,7 +29,7 @@ const lineSchema = z.object({
   qty: quantitySchema,
   unitPrice: priceSchema,
   taxable: z.boolean('Say whether the line is taxable.'),
-  foc: z.boolean().default(false),
+  foc: createDefaultedSchema(z.boolean(), false),
   promotionId: idSchema.nullish(),
 });
 

@@ -1,6 +1,8 @@
-/** Returns the entry of a `priceHistory` or `taxRateHistory` that was in force when the device last pulled. */
-function findSeenVersion(context, history = []) {
-  return history.find(({ until }) => context.isUnseenChange(until));
+/** Returns the entries of a `priceHistory` or `taxRateHistory` that the device can have seen at its last pull. */
+function listSeenVersions(context, history = []) {
+  const laterVersions = history.filter(({ until }) => context.isUnseenChange(until));
+  // Changes that were resent after a restore have lost their times, so any of them can precede a resent order.
+  return context.operation.previousNumber ? laterVersions : laterVersions.slice(0, 1);
 }
 
 // A FOC line may be sent with a price of 0; it is stored at the list price, which is the value given away.
@@ -27,8 +29,10 @@ function resolveListPrice(context, line) {
   const { formatPrice } = context.formatters;
   const terms = `${formatPrice(product.price)}, ${product.taxable ? 'taxable' : 'not taxable'}`;
   const status = product.active ? `is listed at ${terms}` : 'is no longer sold';
-  const seenVersion = findSeenVersion(context, product.priceHistory);
-  if (seenVersion?.active && matchesTerms(line, seenVersion)) {
+  const seenVersion = listSeenVersions(context, product.priceHistory).find(
+    (version) => version.active && matchesTerms(line, version),
+  );
+  if (seenVersion) {
     context.addFlag('price', `${product.name} was sold at ${formatPrice(seenVersion.price)} and ${status}.`);
     return seenVersion.price;
   }
@@ -52,7 +56,8 @@ export function checkTaxRate(context, taxRate, signedOrder) {
   const expectedRate = signedOrder ? signedOrder.taxRate : context.company.taxRate;
   if (taxRate === expectedRate) return;
   const { formatPercent } = context.formatters;
-  if (!signedOrder && findSeenVersion(context, context.company.taxRateHistory)?.taxRate === taxRate) {
+  const seenVersions = listSeenVersions(context, context.company.taxRateHistory);
+  if (!signedOrder && seenVersions.some((version) => version.taxRate === taxRate)) {
     context.addFlag(
       'price',
       `It was taxed at ${formatPercent(taxRate)}; the rate is now ${formatPercent(expectedRate)}.`,
