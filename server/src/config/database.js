@@ -16,6 +16,15 @@ const CLIENT_OPTIONS = {
 // JIT compilation costs more than it saves on short queries. The timeout frees the company lock of a frozen server.
 const SESSION_SETTINGS_SQL = "SET jit = off; SET idle_in_transaction_session_timeout = '2min'";
 
+// Sequelize adds its error listener a tick after connecting. Without this one, a connection that is cut in between
+// would crash the process. The query that follows fails and reports it.
+class PoolClient extends pg.Client {
+  constructor(options) {
+    super(options);
+    this.on('error', () => {});
+  }
+}
+
 function findLocalHost(port) {
   return SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/.s.PGSQL.${port}`)) ?? 'localhost';
 }
@@ -34,7 +43,7 @@ export async function connectDatabase(url) {
   const { host, port, user, password, database: name, ...clientOptions } = parseDatabaseUrl(url);
   const database = new Sequelize(name, user, password, {
     dialect: 'postgres',
-    dialectModule: pg,
+    dialectModule: { ...pg, Client: PoolClient },
     dialectOptions: { ...CLIENT_OPTIONS, ...clientOptions },
     host,
     port,
