@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mergeChanges } from '../common/mergeChanges.js';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import { createOptionalTextSchema, createTextSchema, idSchema, tmpNumberSchema } from '../common/schemas.js';
 import { ROLES } from '../company/permissions.js';
@@ -104,10 +105,13 @@ const updateCaseOperation = {
   type: 'case.update',
   label: 'Case update',
   collection: 'cases',
-  schema: caseFieldsSchema.partial().extend({
+  schema: caseFieldsSchema.extend({
     id: idSchema,
-    status: z.enum(Object.keys(CASE_STATUS_LABELS), 'Status must be open, in_progress or closed.').optional(),
-    note: caseNoteSchema.optional(),
+    subject: createOptionalSchema(caseFieldsSchema.shape.subject),
+    status: createOptionalSchema(
+      z.enum(Object.keys(CASE_STATUS_LABELS), 'Status must be open, in_progress or closed.'),
+    ),
+    note: createOptionalSchema(caseNoteSchema),
   }),
   roles: ROLES,
   feature: 'cases',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mergeChanges } from '../common/mergeChanges.js';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import { createSetSchema, createTextSchema, idSchema } from '../common/schemas.js';
 import { defineIndex } from '../engine/indexes.js';
@@ -10,9 +11,9 @@ export const ACTIVE_USERS_BY_ROLE = defineIndex({ collection: 'users', fields: [
 export const userFieldsSchema = z.object({
   displayName: createTextSchema('Name', { min: 1 }),
   role: z.enum(ROLES, 'Role must be admin, manager or rep.'),
-  csr: z.boolean().optional(),
-  journalIds: createSetSchema(idSchema, { noun: 'journal' }).optional(),
-  warehouseIds: createSetSchema(idSchema, { noun: 'warehouse' }).optional(),
+  csr: createOptionalSchema(z.boolean()),
+  journalIds: createOptionalSchema(createSetSchema(idSchema, { noun: 'journal' })),
+  warehouseIds: createOptionalSchema(createSetSchema(idSchema, { noun: 'warehouse' })),
 });
 
 const listAssignments = ({ journalIds = [], warehouseIds = [] }) => [
@@ -56,7 +57,12 @@ export const updateUserOperation = {
   type: 'user.update',
   label: 'User',
   collection: 'users',
-  schema: userFieldsSchema.partial().extend({ id: idSchema, active: z.boolean().optional() }),
+  schema: userFieldsSchema.extend({
+    id: idSchema,
+    displayName: createOptionalSchema(userFieldsSchema.shape.displayName),
+    role: createOptionalSchema(userFieldsSchema.shape.role),
+    active: createOptionalSchema(z.boolean()),
+  }),
   roles: ADMIN_ROLES,
   getDependencies: listAssignments,
   prefetch(changes, records) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mergeChanges } from '../common/mergeChanges.js';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import {
   createAmountSchema,
@@ -25,7 +26,10 @@ export const customerFieldsSchema = z.object({
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
   creditLimit: createAmountSchema('Credit limit', { allowZero: true }).nullish(),
-  termsDays: z.int('Payment terms must be a whole number of days from 0 to 3,650.').min(0).max(3650).optional(),
+  termsDays: createOptionalSchema(
+    z.int('Payment terms must be a whole number of days from 0 to 3,650.').min(0).max(3650),
+    0,
+  ),
 });
 
 /** Returns the fields of an existing customer that `user` may not change. */

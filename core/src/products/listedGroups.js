@@ -1,12 +1,15 @@
 import { z } from 'zod';
 import { mergeChanges } from '../common/mergeChanges.js';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import { createSetSchema, createTextSchema, idSchema, parseInput } from '../common/schemas.js';
 import { MANAGER_ROLES } from '../company/permissions.js';
 
 export const listedGroupFieldsSchema = z.object({
   name: createTextSchema('Name', { min: 1, max: 60 }),
-  productIds: createSetSchema(idSchema, { noun: 'product' }).optional(),
-  sortOrder: z.int('Sort order must be a whole number from 0 to 1,000,000.').min(0).max(1_000_000).optional(),
+  productIds: createOptionalSchema(createSetSchema(idSchema, { noun: 'product' })),
+  sortOrder: createOptionalSchema(
+    z.int('Sort order must be a whole number from 0 to 1,000,000.').min(0).max(1_000_000),
+  ),
 });
 
 export const saveListedGroupOperation = {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { divideToInteger, multiplyDecimals, sumDecimals } from '../common/decimal.js';
 import { LIMITS, QUANTITY_DECIMALS } from '../common/limits.js';
+import { createDefaultedSchema } from '../common/optionalSchemas.js';
 import { createTextSchema, dateSchema, idSchema, quantitySchema } from '../common/schemas.js';
 import { MANAGER_ROLES } from '../company/permissions.js';
 
@@ -14,7 +15,7 @@ export const promotionSchema = z
     freeQty: quantitySchema,
     startDate: dateSchema,
     endDate: dateSchema,
-    active: z.boolean().default(true),
+    active: createDefaultedSchema(z.boolean(), true),
   })
   .refine(({ startDate, endDate }) => startDate <= endDate, {
     path: ['endDate'],

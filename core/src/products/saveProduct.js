@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { mergeChanges } from '../common/mergeChanges.js';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import { createTextSchema, idSchema, parseInput, priceSchema } from '../common/schemas.js';
 import { toLookupKey } from '../common/text.js';
 import { MANAGER_ROLES } from '../company/permissions.js';
@@ -13,7 +14,7 @@ export const productFieldsSchema = z.object({
   uom: createTextSchema('Unit', { min: 1, max: 50 }),
   price: priceSchema,
   taxable: z.boolean('Say whether the product is taxable.'),
-  active: z.boolean().optional(),
+  active: createOptionalSchema(z.boolean()),
 });
 
 export const listProductDependencies = (lines) =>

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { requireApproval } from '../approvals/requireApproval.js';
+import { createDefaultedSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import {
   createListSchema,
@@ -18,7 +19,11 @@ import { moveStock } from '../stock/movements.js';
 import { computeReturn, estimateReturnTotal } from './computeReturn.js';
 import { createCreditNote } from './creditNoteRecord.js';
 
-const lineSchema = z.object({ orderLineId: idSchema, qty: quantitySchema, unsellable: z.boolean().default(false) });
+const lineSchema = z.object({
+  orderLineId: idSchema,
+  qty: quantitySchema,
+  unsellable: createDefaultedSchema(z.boolean(), false),
+});
 
 /** The threshold counts all returns against one invoice together. Returns the approver's id, or null. */
 function checkReturnThreshold(context, { id, otpRequestId }, invoice, { total, cumulativeTotal }) {
