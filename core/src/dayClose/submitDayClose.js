@@ -13,7 +13,9 @@ import { buildIssuedNumberFields, issuedNumbersSchema, resolveIssuedNumbers } fr
 import { summarizeOpenPeriod } from './openPeriod.js';
 
 export const dayCloseFieldsSchema = z.object({
-  countedCash: createAmountSchema('Cash counted', { allowZero: true }),
+  countedCash: z
+    .number('Enter the cash you counted, or 0.')
+    .pipe(createAmountSchema('Cash counted', { allowZero: true })),
   note: createOptionalTextSchema('Note', { max: 500 }),
 });
 
