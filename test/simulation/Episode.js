@@ -79,7 +79,6 @@ export class Episode {
     await this.runForEachUser(async (user) => {
       checkSaves(books, user, this.decimals);
       await checkDevice(user, books);
-      user.mayLackCache = false;
       const failures = user.listApps()[0].state.queueItems.filter(({ error }) => error);
       for (const { error } of failures) this.tally.add('failedOnServer', error.code);
     });

@@ -69,6 +69,7 @@ export class SimulatedUser {
     // Repeated attempts of a deactivated user would reach the server's sign-in limit.
     if (status === 'signedOut' && (await this.episode.isUserActive(this.account))) await this.signIn(app);
     if (status !== 'ready') return;
+    this.mayLackCache = false;
     const context = new ActionContext(this, app);
     checkView(app.state, context.pickRecord('customers').id, this.lastPaymentId);
     await performRandomAction(context);

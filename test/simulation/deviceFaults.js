@@ -5,7 +5,7 @@ const CLOCK_ERRORS_IN_HOURS = [-24 * 400, -30, -1, 2, 30, 24 * 400];
 const DEVICE_FAULTS = {
   signalLost: { probability: 25, apply: ({ device }) => device.setOnline(false) },
   killedBetweenWrites: {
-    probability: 20,
+    probability: 60,
     apply(user) {
       user.pickApp().remainingWriteCount = user.random.nextInteger(0, 25);
     },
