@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import { createOptionalTextSchema, idSchema, reasonSchema } from '../common/schemas.js';
 import { MANAGER_ROLES } from '../company/permissions.js';
@@ -41,7 +42,7 @@ export const acceptDayCloseOperation = {
   label: 'Day close accepted',
   schema: z.object({
     id: idSchema,
-    expectedCash: z.number('Expected cash must be a number.').optional(),
+    expectedCash: createOptionalSchema(z.number('Expected cash must be a number.')),
     note: createOptionalTextSchema('Note', { max: 500 }),
   }),
   prefetch({ id }, records) {

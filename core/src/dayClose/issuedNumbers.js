@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createDefaultedSchema } from '../common/optionalSchemas.js';
 import { createListSchema, createTextSchema, hasUniqueValues, idSchema } from '../common/schemas.js';
 import { defineIndex } from '../engine/indexes.js';
 import { createChoiceSchema } from '../reports/lists.js';
@@ -28,7 +29,7 @@ const issuedNumberSchema = z.object({
   tmpNumber: issuedTmpNumberSchema,
   collection: createChoiceSchema([...IRREVOCABLE_COLLECTIONS, ...WITHDRAWABLE_COLLECTIONS]),
   id: idSchema,
-  isWithdrawn: z.boolean().default(false),
+  isWithdrawn: createDefaultedSchema(z.boolean(), false),
 });
 
 export const issuedNumbersSchema = createListSchema(issuedNumberSchema, {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { assertCurrencyPrecision } from '../common/currency.js';
+import { createDefaultedSchema } from '../common/optionalSchemas.js';
 import { createAmountSchema, createOptionalTextSchema, idSchema, tmpNumberSchema } from '../common/schemas.js';
 import { assertWarehouseAssigned, ROLES } from '../company/permissions.js';
 import { lockCurrency } from '../company/settings.js';
@@ -43,7 +44,7 @@ export const submitDayCloseOperation = {
   schema: dayCloseFieldsSchema.extend({
     id: idSchema,
     count: z.object({ warehouseId: idSchema, lines: countLinesSchema }).nullish(),
-    issuedNumbers: issuedNumbersSchema.default([]),
+    issuedNumbers: createDefaultedSchema(issuedNumbersSchema, []),
     tmpNumber: tmpNumberSchema,
   }),
   roles: ROLES,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import {
   createListSchema,
   createOptionalTextSchema,
@@ -15,7 +16,11 @@ import { prefetchStock } from './levels.js';
 import { moveStock, negateLines } from './movements.js';
 import { postStockCount, saveStockDocument } from './stockDocuments.js';
 
-const lineSchema = z.object({ productId: idSchema, qty: quantitySchema, unsellable: z.boolean().optional() });
+const lineSchema = z.object({
+  productId: idSchema,
+  qty: quantitySchema,
+  unsellable: createOptionalSchema(z.boolean(), false),
+});
 
 export const countQuantitySchema = createQuantitySchema('Quantity', { allowZero: true });
 const countLineSchema = z.object({ productId: idSchema, qty: countQuantitySchema });
