@@ -42,11 +42,18 @@ function upsertByType(operations, operation) {
 
 /** Keeps a failed sale, payment or return for the Managers: one open item per user and document. */
 export function reportFailure(context, { definition, document, error }) {
-  const { id, type, payload = null, seenAt = null } = context.operation;
+  const { id, type, payload = null, seenAt = null, previousNumber } = context.operation;
   const failures = findOwnFailures(context.records, document.id, context.actor.id);
   if (failures.some((item) => item.state !== 'open' && item.operationIds.includes(id))) return;
 
-  const operation = { id, type, payload, seenAt, createdAt: context.occurredAt };
+  const operation = {
+    id,
+    type,
+    payload,
+    seenAt,
+    createdAt: context.occurredAt,
+    ...(previousNumber && { previousNumber }),
+  };
   const description = describeFailure(context, definition, error);
   const openItem = failures.find((item) => item.state === 'open');
   if (openItem) {

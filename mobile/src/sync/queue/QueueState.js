@@ -85,9 +85,9 @@ export class QueueState {
     this.entriesById = new Map(entries.map((entry) => [getEntryId(entry), entry]));
   }
 
-  applySettlement({ postedIds, droppedIds, settledAt }) {
+  applySettlement({ postedIds, droppedIds, numbersById = {}, settledAt }) {
     for (const id of postedIds) {
-      const { operation, commitId, number, summary } = this.entriesById.get(id);
+      const { operation, commitId, number = numbersById[id], summary } = this.entriesById.get(id);
       this.settledEntries.push({ operation, commitId, number, summary, settledAt });
     }
     for (const id of [...postedIds, ...droppedIds]) this.entriesById.delete(id);

@@ -50,20 +50,27 @@ export function listVisibleEntries(queue, cache) {
 // Review items get their ids from the server, so one that a restore lost comes back as another item.
 const isObsoleteReview = ({ predatesRestore, operation }) => predatesRestore && operation.type.startsWith('review.');
 
-/** Returns the ids of the entries that leave the queue after a pull: `postedIds` go on to the archive. */
+/**
+ * Returns the ids of the entries that leave the queue after a pull: `postedIds` go on to the archive. `numbersById` has
+ * the final numbers of those that a Manager posted, which no push returned.
+ */
 export function findSettledIds(queue, cache) {
   const entries = queue.listEntries();
   const reviewedEntries = findReviewedEntries(entries, cache.records);
   const postedIds = [];
   const droppedIds = [];
+  const numbersById = {};
   for (const entry of entries) {
     const id = getEntryId(entry);
     const item = reviewedEntries.get(entry);
     const isPulled = entry.status === 'applied' && (isSignatureEntry(entry) || isEntryCached(entry, queue, cache));
     const wasPostedByManager = item?.state === 'posted' && item.operations.some((operation) => operation.id === id);
+    if (wasPostedByManager) {
+      numbersById[id] = cache.records.get(getEntryDefinition(entry).collection, entry.operation.payload.id)?.number;
+    }
     if (isPulled || wasPostedByManager) postedIds.push(id);
     else if (item || (entry.status === 'failed' && (isSilentEntry(entry) || isObsoleteReview(entry))))
       droppedIds.push(id);
   }
-  return { postedIds, droppedIds };
+  return { postedIds, droppedIds, numbersById };
 }

@@ -9,9 +9,9 @@ const COMPACTION_EVENT_COUNT = 100;
 /** Removes the entries whose outcome the stored pull shows. */
 export function settleQueue(replica, serverTime) {
   return replica.transact(async () => {
-    const { postedIds, droppedIds } = findSettledIds(replica.queue, replica.cache);
+    const { postedIds, droppedIds, numbersById } = findSettledIds(replica.queue, replica.cache);
     if (postedIds.length + droppedIds.length === 0) return;
-    await replica.appendEvent({ type: 'settle', postedIds, droppedIds, settledAt: serverTime });
+    await replica.appendEvent({ type: 'settle', postedIds, droppedIds, numbersById, settledAt: serverTime });
   });
 }
 
