@@ -1,11 +1,14 @@
-import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
 
 // A "date" is a YYYY-MM-DD string. A "time" is a UTC ISO 8601 string with milliseconds. Both sort as text.
 
+const MILLISECONDS_PER_DAY = 86_400_000;
+
 const formattersByZone = new Map();
+// Intl is slow, and the operations of one sale ask for the same second in a row.
+let lastConversion = {};
 
 function getZoneFormatter(timeZone) {
   if (!formattersByZone.has(timeZone)) {
@@ -17,8 +20,13 @@ function getZoneFormatter(timeZone) {
 
 /** Returns the Gregorian date on which `time` (ISO string, Date or epoch milliseconds) falls in `timeZone`. */
 export function getDateInZone(time, timeZone) {
-  const [month, day, year] = getZoneFormatter(timeZone).format(new Date(time)).split('/');
-  return `${year.padStart(4, '0')}-${month}-${day}`;
+  const instant = new Date(time);
+  const second = Math.floor(instant.getTime() / 1000);
+  if (lastConversion.second !== second || lastConversion.timeZone !== timeZone) {
+    const [month, day, year] = getZoneFormatter(timeZone).format(instant).split('/');
+    lastConversion = { second, timeZone, date: `${year.padStart(4, '0')}-${month}-${day}` };
+  }
+  return lastConversion.date;
 }
 
 export function isValidTimeZone(timeZone) {
@@ -42,7 +50,8 @@ export function toDateString(localDate) {
 }
 
 export function addDaysToDate(date, dayCount) {
-  return dayCount === 0 ? date : toDateString(addDays(toLocalDate(date), dayCount));
+  // A date string parses as midnight in UTC, where every day has the same length.
+  return new Date(Date.parse(date) + dayCount * MILLISECONDS_PER_DAY).toISOString().slice(0, 10);
 }
 
 export function countDaysBetween(fromDate, toDate) {

@@ -5,6 +5,10 @@ const SCALE = 1000;
 
 // Below this magnitude a double converts to integer thousandths exactly, which is much faster than Big.
 const MAX_SCALABLE = 1e12;
+const MAX_EXACT_INTEGER = MAX_SCALABLE * SCALE;
+
+// Literals, because the language does not require `10 ** n` to be exact.
+const POWERS_OF_TEN = [1, 1e1, 1e2, 1e3, 1e4, 1e5, 1e6];
 
 /** Adds two amounts or quantities exactly. */
 export function addDecimals(left, right) {
@@ -29,6 +33,12 @@ export function sumDecimals(items, getValue = (item) => item) {
 
 /** Multiplies exactly, then rounds half-up to `decimals`. */
 export function multiplyDecimals(left, right, decimals) {
+  // The usual line, a whole quantity at a price in whole minor units, needs no rounding.
+  if (Number.isInteger(left) && hasMaxDecimals(right, decimals)) {
+    const scale = POWERS_OF_TEN[decimals];
+    const scaledProduct = left * Math.round(right * scale);
+    if (Math.abs(scaledProduct) < MAX_EXACT_INTEGER) return scaledProduct / scale;
+  }
   return Big(left).times(right).round(decimals, Big.roundHalfUp).toNumber();
 }
 
@@ -38,5 +48,8 @@ export function divideToInteger(dividend, divisor) {
 }
 
 export function hasMaxDecimals(value, decimals) {
-  return Number.isInteger(value) || Number(value.toFixed(decimals)) === value;
+  const scale = POWERS_OF_TEN[decimals];
+  const scaledValue = Math.round(value * scale);
+  if (Math.abs(scaledValue) < MAX_EXACT_INTEGER) return scaledValue / scale === value;
+  return Number(value.toFixed(decimals)) === value;
 }

@@ -23,6 +23,25 @@ test('multiplication rounds an exact half up where binary floating point rounds 
   assert.equal(multiplyDecimals(3.3, 1.05, 2), 3.47);
 });
 
+const decimalArbitrary = fc
+  .record({ digits: fc.bigInt(0n, 10n ** 15n - 1n), digitCount: fc.integer({ min: 1, max: 15 }), decimals: fc.nat(6) })
+  .map(({ digits, digitCount, decimals }) => Big(`${digits % 10n ** BigInt(digitCount)}e-${decimals}`));
+
+test('multiplication by a whole quantity matches arbitrary-precision arithmetic', () => {
+  const property = fc.property(fc.nat(1_000_000), decimalArbitrary, fc.nat(4), (qty, price, decimals) => {
+    const expected = price.times(qty).round(decimals, Big.roundHalfUp).toNumber();
+    assert.equal(multiplyDecimals(qty, price.toNumber(), decimals), expected);
+  });
+  fc.assert(property, { seed: 2, numRuns: 5000 });
+});
+
+test('the check of decimal places matches arbitrary-precision arithmetic', () => {
+  const property = fc.property(decimalArbitrary, fc.nat(6), (value, decimals) => {
+    assert.equal(hasMaxDecimals(value.toNumber(), decimals), value.round(decimals).eq(value));
+  });
+  fc.assert(property, { seed: 3, numRuns: 5000 });
+});
+
 test('decimal places are counted on the decimal value', () => {
   assert.equal(hasMaxDecimals(1.001, 3), true);
   assert.equal(hasMaxDecimals(1.0001, 3), false);
