@@ -174,6 +174,15 @@ describe('a failed edit', () => {
     assert.equal(fixture.view.list('orders')[0].total, 45);
   });
 
+  it('cannot be fixed once a later edit would overwrite the fix', async (context) => {
+    const fixture = await startWithFailedOrderEdit(context, { isDelivery: false });
+    const [{ operation }] = fixture.state.queueItems;
+    await returnVan(fixture);
+    fixture.goOffline();
+    await fixture.client.commit(fixture.buildSale(8, { id: operation.payload.id }));
+    await assert.rejects(fixture.client.commit([operation], { replace: [operation.id] }), { code: 'superseded' });
+  });
+
   it('cannot be discarded while an invoice waits for it', async (context) => {
     const fixture = await startWithFailedOrderEdit(context, { isDelivery: true });
     assert.equal(fixture.client.canDiscard(fixture.state.queueItems[0]), false);

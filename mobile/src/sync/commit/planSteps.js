@@ -43,6 +43,9 @@ function planReplacement(queue, requests, replace, withdrawnEntries) {
   const isRetained = (entry) => !withdrawnEntries.includes(entry);
   const namedEntries = replace.map((id) => queue.entriesById.get(id)).filter(isRetained);
   const followers = listFollowers(queue.listEntries(), namedEntries).filter(isRetained);
+  if (followers.some(({ operation }) => operation.type === 'order.confirm')) {
+    throw new RuleError('superseded', 'A later change to this order replaces this one. Wait for it to sync.');
+  }
   // The invoice is reissued with its order, so that a Manager's decision on the old attempt cannot separate the two.
   const invoiceEntries = followers.filter(isInvoiceEntry);
   const removedEntries = [...namedEntries, ...invoiceEntries];
