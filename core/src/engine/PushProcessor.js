@@ -1,6 +1,6 @@
 import { RuleError } from '../common/RuleError.js';
 import { trackFailedOperation } from '../dayClose/trackOperation.js';
-import { clearFailure, FAILURES_BY_DOCUMENT, reportFailure, reportFlags } from '../review/reporting.js';
+import { clearFailure, reportFailure, reportFlags } from '../review/reporting.js';
 import { applyOperation } from './applyOperation.js';
 import { COLLECTIONS } from './collections.js';
 import { DependencyTracker } from './DependencyTracker.js';
@@ -9,19 +9,6 @@ import { logOperation } from './operationLog.js';
 import { RecordOverlay } from './RecordOverlay.js';
 import { RecordsNotLoadedError } from './RecordsNotLoadedError.js';
 import { getOperationDefinition, getOperationDocument } from './registry.js';
-
-/** Reads everything that processing the parsed `operation` is expected to read. */
-export function prefetchOperation(operation, records) {
-  const definition = getOperationDefinition(operation.type);
-  if (!definition) return;
-  records.get('operations', operation.id);
-  const document = getOperationDocument(operation);
-  if (document && definition.isReviewedOnFailure) records.find(FAILURES_BY_DOCUMENT, document.id);
-  if (operation.error) return;
-  const existingRecord = definition.collection && records.get(definition.collection, operation.payload.id);
-  if (existingRecord && definition.isImmutable) records.get('operations', existingRecord.operationId);
-  definition.prefetch?.(operation.payload, records);
-}
 
 const createFailedResult = (operation, error) => ({ id: operation.id, status: 'failed', error: error.toJSON() });
 

@@ -6,6 +6,7 @@ export * from './numbering.js';
 export * from './OperationContext.js';
 export * from './operationLog.js';
 export * from './parseOperation.js';
+export * from './prefetchOperation.js';
 export * from './PushProcessor.js';
 export * from './RecordOverlay.js';
 export * from './RecordsNotLoadedError.js';

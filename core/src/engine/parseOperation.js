@@ -17,12 +17,17 @@ const envelopeSchema = z.object({
  * `payload`, and without `type` too when its envelope is invalid.
  */
 export function parseOperation(input) {
+  return parseOperationWith(parseInput, input);
+}
+
+/** Like `parseOperation`, with a `parse(schema, input)` that behaves as `parseInput` does. */
+export function parseOperationWith(parse, input) {
   let envelope;
   try {
-    envelope = parseInput(envelopeSchema, input);
+    envelope = parse(envelopeSchema, input);
     const definition = getOperationDefinition(envelope.type);
     if (!definition) throw new RuleError('unknown_type', `“${envelope.type}” is not a known operation.`);
-    envelope.payload = parseInput(definition.schema, input.payload);
+    envelope.payload = parse(definition.schema, input.payload);
     return envelope;
   } catch (error) {
     const id = typeof input?.id === 'string' ? input.id : null;

@@ -18,8 +18,9 @@ import { stockOperations } from '../stock/index.js';
  * - `type`, `label` (the user's word for it) and `schema` (zod, for the payload).
  * - `roles` that may perform it, and optionally the `feature` that must be on for the role.
  * - `apply(payload, context)`, which changes records through the OperationContext and may return `{ number }`.
- * - `prefetch(payload, records)`, optional: reads what `apply` will read, so the server loads a batch in bulk. A
- *   record that is not loaded yet reads as undefined. An omission costs a query, never a wrong result.
+ * - `prefetch(payload, records, prefetchNested)`, optional: reads what `apply` will read, so the server loads a batch
+ *   in bulk. A record that is not loaded yet reads as undefined. An omission costs a query, never a wrong result.
+ *   `prefetchNested(operation, actorId)` does the same for an operation that `apply` nests.
  * - `collection`, optional: where the record with `payload.id` is stored.
  * - `isImmutable`: that record is created once, and stores the `operationId` that created it.
  * - `hasTmpNumber`: a device puts a TMP number in the payload when the record is new.

@@ -51,6 +51,12 @@ export const postReviewItemOperation = {
   collection: 'reviewItems',
   schema: z.object({ id: idSchema, note: noteSchema }),
   roles: MANAGER_ROLES,
+  prefetch({ id }, records, prefetchNested) {
+    const item = records.get('reviewItems', id);
+    for (const operation of item?.operations ?? []) {
+      if (operation.payload) prefetchNested(operation, item.userId);
+    }
+  },
   apply({ id, note }, context) {
     const item = getOpenItem(context, id);
     if (item.kind !== 'failed') throw new RuleError('invalid_state', 'Only a failed document can be posted anyway.');

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { prefetchDayCloses, prefetchOperation, PushProcessor, RecordsNotLoadedError, RuleError } from '@roadtill/core';
+import { prefetchOperation, PushProcessor, RecordsNotLoadedError, RuleError } from '@roadtill/core';
 import { isDataError } from '../database/errors.js';
 import { mapInTimeSlices } from './timeSlices.js';
 
@@ -10,22 +10,12 @@ function logOperationError(logger, error, { id, type }) {
   logger.error({ err: error, operationId: id, type }, 'Operation failed unexpectedly');
 }
 
-function prefetchWithNested(operation, actorId, records) {
-  prefetchOperation(operation, records);
-  prefetchDayCloses(operation, actorId, records);
-  if (operation.type !== 'review.post' || !operation.payload) return;
-  const nestedOperations = records.get('reviewItems', operation.payload.id)?.operations ?? [];
-  for (const nested of nestedOperations) {
-    if (nested.payload) prefetchOperation(nested, records);
-  }
-}
-
 function prefetchPushes({ session, logger }, pushes) {
   const entries = pushes.flatMap(({ actorId, operations }) => operations.map((operation) => ({ actorId, operation })));
   return session.prefetch((records) => {
     for (const { actorId, operation } of entries) {
       try {
-        prefetchWithNested(operation, actorId, records);
+        prefetchOperation(operation, actorId, records);
       } catch (error) {
         // Prefetching only saves queries, so an error in it must not fail the other operations.
         logOperationError(logger, error, operation);

@@ -1,8 +1,9 @@
-import { createTextSchema, LIMITS, parseInput, parseOperation, timeSchema } from '@roadtill/core';
+import { createTextSchema, LIMITS, parseInput, timeSchema } from '@roadtill/core';
 import { z } from 'zod';
 import { HttpError } from '../../middlewares/HttpError.js';
 import { assertKnownCommit } from '../records/commits.js';
 import { KeyedQueue } from '../records/KeyedQueue.js';
+import { parsePushedOperation } from './parsePushedOperation.js';
 import { commitPush } from './pushBatches.js';
 import { mapInTimeSlices } from './timeSlices.js';
 
@@ -23,6 +24,6 @@ export async function pushOperations(dependencies, user, body) {
     throw new HttpError(413, 'limit_exceeded', message);
   }
   if (checkpoint) await assertKnownCommit(dependencies.database, user.companyId, checkpoint);
-  const operations = await parseQueue.add(user.companyId, () => mapInTimeSlices(inputs, parseOperation));
+  const operations = await parseQueue.add(user.companyId, () => mapInTimeSlices(inputs, parsePushedOperation));
   return commitPush(dependencies, user.companyId, { actorId: user.id, deviceId, operations });
 }
