@@ -28,7 +28,9 @@ CREATE TABLE orders (
   UNIQUE (company_id, number),
   CONSTRAINT orders_total_check CHECK (total = subtotal + tax),
   CONSTRAINT orders_invoice_check CHECK ((state = 'invoiced') = (invoice_id IS NOT NULL))
-);
+)
+-- With the default of 2 KB, compressing the lines of an ordinary order takes longer than storing it.
+WITH (toast_tuple_target = 4080);
 CREATE INDEX orders_pull ON orders (company_id, updated_at, id);
 CREATE INDEX orders_by_date ON orders (company_id, date, created_at);
 CREATE INDEX orders_by_customer ON orders (company_id, customer_id, date);

@@ -50,6 +50,11 @@ export class RecordLoader {
     this.cache.remove(collection, id);
   }
 
+  /** Tells whether a lookup has shown that no record has this `id`. */
+  isKnownAbsent(collection, id) {
+    return !this.cache.get(collection, id) && Boolean(this.idLookups.get(collection)?.loadedIds.has(id));
+  }
+
   requireLoaded(lookup, key) {
     const { collection } = lookup.table;
     if (this.collectionLookups.get(collection)?.isLoaded || lookup.request(key)) return;

@@ -74,7 +74,7 @@ export class WriteSession {
     await this.pendingWrite;
     const { overlay, loader } = this;
     this.overlay = new RecordOverlay(loader);
-    const tableChanges = listTableChanges(overlay);
+    const tableChanges = listTableChanges(overlay, loader);
     if (tableChanges.length === 0) return undefined;
 
     const collectTombstones = () => tableChanges.flatMap((change) => listTombstones(change, loader));

@@ -2,16 +2,21 @@ import { isDeepStrictEqual } from 'node:util';
 import { getTable } from '../../models/index.js';
 import { getOwnerIds, getScope } from './visibility.js';
 
-/** Returns `{ table, records, removedIds }` for each table that the RecordOverlay `overlay` changes. */
-export function listTableChanges({ changed, removedIds }) {
+/**
+ * Returns `{ table, newRecords, records, removedIds }` for each table that the RecordOverlay `overlay` changes.
+ * `records` are those that may be stored already, according to the RecordLoader `loader`.
+ */
+export function listTableChanges({ changed, removedIds }, loader) {
   const collections = new Set([...changed.listCollections(), ...removedIds.keys()]);
   return [...collections]
-    .map((collection) => ({
-      table: getTable(collection),
-      records: changed.list(collection),
-      removedIds: [...(removedIds.get(collection) ?? [])],
-    }))
-    .filter((change) => change.records.length > 0 || change.removedIds.length > 0);
+    .map((collection) => {
+      const change = { table: getTable(collection), newRecords: [], records: [] };
+      for (const record of changed.list(collection)) {
+        (loader.isKnownAbsent(collection, record.id) ? change.newRecords : change.records).push(record);
+      }
+      return { ...change, removedIds: [...(removedIds.get(collection) ?? [])] };
+    })
+    .filter((change) => change.newRecords.length > 0 || change.records.length > 0 || change.removedIds.length > 0);
 }
 
 /** Returns a tombstone for each record of `storedRecords` that a table change deletes or takes from an owner. */

@@ -50,14 +50,14 @@ export class IdLookup {
     this.queuedIds.clear();
 
     // With `id = ANY(…)` the planner scans every row of a company that its statistics do not know yet. Only the
-    // primary key can serve this ordered seek, so the cost does not depend on statistics.
+    // primary key gives this range of one id in order, so the plan does not depend on statistics.
     const { name } = this.table;
     const from = `
       unnest(${parameters.add(ids, `${column.sqlType}[]`)}) requested_id, LATERAL (
-        SELECT * FROM ${name} WHERE (company_id, id) >= ((SELECT $companyId::uuid), requested_id)
-        ORDER BY company_id, id LIMIT 1
+        SELECT * FROM ${name} WHERE company_id = (SELECT $companyId::uuid) AND id BETWEEN requested_id AND requested_id
+        ORDER BY id LIMIT 1
       ) ${name}`;
-    return { from, where: 'id = requested_id' };
+    return { from, where: 'TRUE' };
   }
 }
 

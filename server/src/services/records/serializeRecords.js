@@ -1,23 +1,38 @@
 import { InvalidRecordError } from '../database/errors.js';
 
-// JSON.stringify would silently turn NaN and Infinity into null.
 function hasNonFiniteNumber(value) {
   if (typeof value === 'number') return !Number.isFinite(value);
   if (typeof value !== 'object' || value === null) return false;
   return (Array.isArray(value) ? value : Object.values(value)).some(hasNonFiniteNumber);
 }
 
-function assertStorable({ collection, columnsByField }, record) {
-  for (const field in record) {
-    if (!columnsByField.has(field)) throw new InvalidRecordError(`Field ${collection}.${field} has no column`);
-    if (hasNonFiniteNumber(record[field])) {
-      throw new InvalidRecordError(`Field ${collection}.${field} of record ${record.id} holds NaN or Infinity`);
+/** Throws InvalidRecordError if one of `records` has a field that `table` would lose. */
+export function assertFieldsHaveColumns({ collection, columnsByField }, records) {
+  for (const record of records) {
+    for (const field in record) {
+      if (!columnsByField.has(field)) throw new InvalidRecordError(`Field ${collection}.${field} has no column`);
     }
   }
 }
 
-/** Returns `records` as a JSON array. Throws InvalidRecordError if `table` would lose part of one. */
-export function serializeRecords(table, records) {
-  for (const record of records) assertStorable(table, record);
-  return JSON.stringify(records);
+function serializeValue({ collection }, { field, sqlType }, record) {
+  const value = record[field] ?? null;
+  const jsonText = sqlType === 'json' && value !== null ? JSON.stringify(value) : undefined;
+  // JSON.stringify turns NaN and Infinity into null, and a numeric column would store them.
+  const needsCheck = jsonText === undefined || jsonText.includes('null');
+  if (needsCheck && hasNonFiniteNumber(value)) {
+    throw new InvalidRecordError(`Field ${collection}.${field} of record ${record.id} holds NaN or Infinity`);
+  }
+  return jsonText ?? value;
+}
+
+/**
+ * Returns a set-returning SQL expression for the values of `column` in `records`. PostgreSQL reads whole columns in a
+ * third of the time that it takes to split JSON records into them.
+ */
+export function buildColumnValuesSql(table, column, records, parameters) {
+  const values = records.map((record) => serializeValue(table, column, record));
+  if (column.sqlType === 'text') return `unnest(${parameters.add(values, 'text[]')})`;
+  // No other type's text is empty or holds a line break, so one value a line needs no escaping. Null joins as ''.
+  return `unnest(string_to_array(${parameters.add(values.join('\n'), 'text')}, chr(10), ''))::${column.sqlType}`;
 }

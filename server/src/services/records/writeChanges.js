@@ -1,17 +1,24 @@
+import { setImmediate } from 'node:timers/promises';
 import { BindParameters } from '../database/queries.js';
-import { serializeRecords } from './serializeRecords.js';
+import { assertFieldsHaveColumns, buildColumnValuesSql } from './serializeRecords.js';
 
 // The statement sets these itself, so that no record can name another company or commit.
 const IMPLIED_FIELDS = ['companyId', 'updatedAt'];
 
-function buildUpsertSql(table, records, parameters) {
-  const columns = table.columns.filter(({ field }) => !IMPLIED_FIELDS.includes(field));
-  const names = ['updated_at', ...columns.map(({ name }) => name)];
-  const definitions = columns.map(({ field, sqlType }) => `"${field}" ${sqlType}`);
+const listWrittenColumns = (table) => table.columns.filter(({ field }) => !IMPLIED_FIELDS.includes(field));
+
+function buildInsertSql(table, records, parameters) {
+  assertFieldsHaveColumns(table, records);
+  const columns = listWrittenColumns(table);
+  const selections = columns.map((column) => buildColumnValuesSql(table, column, records, parameters));
   return `
-    INSERT INTO ${table.name} (company_id, ${names.join(', ')})
-    SELECT $companyId::uuid, $timestamp::timestamptz, *
-    FROM json_to_recordset(${parameters.add(serializeRecords(table, records), 'json')}) AS (${definitions.join(', ')})
+    INSERT INTO ${table.name} (company_id, updated_at, ${columns.map(({ name }) => name).join(', ')})
+    SELECT $companyId::uuid, $timestamp::timestamptz, ${selections.join(', ')}`;
+}
+
+function buildUpsertSql(table, records, parameters) {
+  const names = ['updated_at', ...listWrittenColumns(table).map(({ name }) => name)];
+  return `${buildInsertSql(table, records, parameters)}
     ON CONFLICT (company_id, id) DO UPDATE SET ${names.map((name) => `${name} = excluded.${name}`).join(', ')}`;
 }
 
@@ -40,19 +47,39 @@ function buildEndedScopesSql(scopes, parameters) {
     ON CONFLICT DO NOTHING`;
 }
 
-/** Writes a non-empty set of changes in one statement. See changeSet.js for its parts. */
-export async function writeChanges(
-  { database, companyId, timestamp, transaction },
-  { tableChanges, tombstones, endedScopes },
-) {
-  const parameters = new BindParameters({ companyId, timestamp });
-  const statements = [];
+function listUpdateClauses({ tableChanges, tombstones, endedScopes }, parameters) {
+  const clauses = [];
   for (const { table, records, removedIds } of tableChanges) {
-    if (removedIds.length > 0) statements.push(buildDeleteSql(table, removedIds, parameters));
-    if (records.length > 0) statements.push(buildUpsertSql(table, records, parameters));
+    if (removedIds.length > 0) clauses.push(buildDeleteSql(table, removedIds, parameters));
+    if (records.length > 0) clauses.push(buildUpsertSql(table, records, parameters));
   }
-  if (tombstones.length > 0) statements.push(buildTombstonesSql(tombstones, parameters));
-  if (endedScopes.length > 0) statements.push(buildEndedScopesSql(endedScopes, parameters));
-  const clauses = statements.map((statement, index) => `write_${index} AS (${statement})`);
-  await database.query(`WITH ${clauses.join(', ')} SELECT 1`, { bind: parameters.values, transaction });
+  if (tombstones.length > 0) clauses.push(buildTombstonesSql(tombstones, parameters));
+  if (endedScopes.length > 0) clauses.push(buildEndedScopesSql(endedScopes, parameters));
+  return clauses;
+}
+
+// An upsert would cost an extra index probe and WAL record for each new row.
+function listInsertClauses({ tableChanges }, parameters) {
+  return tableChanges
+    .filter(({ newRecords }) => newRecords.length > 0)
+    .map(({ table, newRecords }) => buildInsertSql(table, newRecords, parameters));
+}
+
+/** Writes a set of changes in at most two statements. See changeSet.js for its parts. */
+export async function writeChanges({ database, companyId, timestamp, transaction }, changeSet) {
+  function buildStatement(listClauses) {
+    const parameters = new BindParameters({ companyId, timestamp });
+    const clauses = listClauses(changeSet, parameters).map((clause, index) => `write_${index} AS (${clause})`);
+    return { clauses, bind: parameters.values };
+  }
+  async function executeStatement({ clauses, bind }) {
+    if (clauses.length > 0) await database.query(`WITH ${clauses.join(', ')} SELECT 1`, { bind, transaction });
+  }
+
+  // The new records, which are most of the bytes, are serialized while PostgreSQL executes the updates.
+  const [, insertStatement] = await Promise.all([
+    executeStatement(buildStatement(listUpdateClauses)),
+    setImmediate().then(() => buildStatement(listInsertClauses)),
+  ]);
+  await executeStatement(insertStatement);
 }

@@ -56,6 +56,33 @@ test('an error rolls back changes that were already flushed', async () => {
   assert.deepEqual(await company.listRecords('listedGroups'), []);
 });
 
+test('an error during a background flush stores none of its statements', async () => {
+  const write = company.write(async (session) => {
+    const checkedGroup = buildGroup();
+    await session.run((records) => records.get('listedGroups', checkedGroup.id));
+    for (const group of [buildGroup(), checkedGroup]) session.records.put('listedGroups', group);
+    await session.startFlush();
+    throw new Error('Stopped');
+  });
+  await assert.rejects(write, /Stopped/);
+  await putGroup();
+  assert.equal((await company.listRecords('listedGroups')).length, 1);
+});
+
+test('texts that resemble separators or null keep their own rows', async () => {
+  const names = ['', 'NULL', 'a\nb', '"},{\\', ' ', '\n'];
+  await company.write(({ records }) => {
+    names.forEach((name, sortOrder) =>
+      records.put('listedGroups', buildGroup({ name, productIds: [name], sortOrder })),
+    );
+  });
+  const groups = await company.listRecords('listedGroups', { orderBy: 'sort_order' });
+  assert.deepEqual(
+    groups.map(({ name, productIds }) => [name, ...productIds]),
+    names.map((name) => [name, name]),
+  );
+});
+
 test('run keeps the changes of only its last attempt', async () => {
   const customer = await company.write(({ records, run }) =>
     run(() => {
