@@ -6,7 +6,7 @@ import { createLogger } from '../config/logger.js';
 import { loadDatabaseUrl } from '../config/settings.js';
 import { migrateDatabase } from '../migrations/index.js';
 import { applyBatch, previewBatch } from '../services/imports/importBatch.js';
-import { readInWorker } from '../services/imports/readInWorker.js';
+import { readInSubprocess } from '../services/imports/readInSubprocess.js';
 import { buildTemplateCsv } from '../services/imports/templates.js';
 import { selectStoredRecords } from '../services/records/selectRecords.js';
 import { parseOptions, USAGE } from './import/parseOptions.js';
@@ -42,7 +42,7 @@ async function importFile(dependencies, { kind, filePath, email, warehouseName, 
   const user = await findUser(database, email);
   const warehouseId = kind === 'stock' ? await findWarehouseId(database, user, warehouseName) : undefined;
   const reading = JSON.parse(
-    await readInWorker(dependencies, user, { kind, bytes: await loadFile(filePath), choices }),
+    await readInSubprocess(dependencies, user, { kind, bytes: await loadFile(filePath), choices }),
   );
   if (!reading.rows) throw new Error(`Nothing was imported.\n${describeOpenQuestions(reading)}`);
   printColumns(kind, reading);

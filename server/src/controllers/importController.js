@@ -1,7 +1,7 @@
 import { IMPORT_KINDS, isImportKind } from '@roadtill/core';
 import { HttpError } from '../middlewares/HttpError.js';
 import { applyBatch, previewBatch } from '../services/imports/importBatch.js';
-import { readInWorker } from '../services/imports/readInWorker.js';
+import { readInSubprocess } from '../services/imports/readInSubprocess.js';
 import { buildTemplateCsv } from '../services/imports/templates.js';
 
 function parseKind({ kind }) {
@@ -24,7 +24,7 @@ export function getImportTemplate({ params }, response) {
 
 export async function readImport({ app, user, params, file, body }, response) {
   const input = { kind: parseKind(params), bytes: file.buffer, choices: parseChoices(body) };
-  response.type('json').send(await readInWorker(app.locals, user, input));
+  response.type('json').send(await readInSubprocess(app.locals, user, input));
 }
 
 export async function previewImport({ app, user, params, body }, response) {

@@ -1,9 +1,12 @@
-import { LIMITS, RuleError } from '@roadtill/core';
+import { LIMITS } from '@roadtill/core';
 import { quoteCell, truncateCell } from '../cells/cellText.js';
-import { createRowLimitError, createUnreadableError } from '../files/fileErrors.js';
+import {
+  createColumnLimitError,
+  createRowLimitError,
+  createUnreadableError,
+  MAX_COLUMN_COUNT,
+} from '../files/fileErrors.js';
 import { findHeader } from './findHeader.js';
-
-const MAX_COLUMN_COUNT = 500;
 
 function getColumnLetters(index) {
   const prefix = index >= 26 ? getColumnLetters(Math.floor(index / 26) - 1) : '';
@@ -38,7 +41,7 @@ function askAboutHeadings({ rowNumber, cells }, questions) {
 
 function listColumns(headings, rows) {
   if (headings.findLastIndex((heading) => heading !== '') >= MAX_COLUMN_COUNT) {
-    throw new RuleError('limit_exceeded', `A file can have at most ${MAX_COLUMN_COUNT} columns.`);
+    throw createColumnLimitError();
   }
   return headings
     .slice(0, MAX_COLUMN_COUNT)

@@ -86,6 +86,13 @@ test('a small workbook that declares over 150 MB is refused before it is unzippe
   await assert.rejects(readContent('stock', workbook), /at most 150 MB once unzipped/);
 });
 
+test('a stray cell far from the table is refused before its grid is allocated', async () => {
+  const sheetXml =
+    '<worksheet><sheetData><row r="1048576"><c r="XFD1048576"><v>1</v></c></row></sheetData></worksheet>';
+  const workbook = buildWorkbook({ Sheet1: [] }, { 'xl/worksheets/sheet0.xml': Buffer.from(sheetXml) });
+  await assert.rejects(readContent('stock', workbook), /at most 20,000,000 cells/);
+});
+
 const UNREADABLE_FILES = [
   ['an .xls workbook', Buffer.from('d0cf11e0a1b11ae1', 'hex'), /old \.xls/],
   ['Latin-1 text', Buffer.from('SKU,Name\nA,Café', 'latin1'), /not UTF-8/],

@@ -1,7 +1,7 @@
 import { decodeSpreadsheetText, LIMITS } from '@roadtill/core';
 import Papa from 'papaparse';
 import { MAX_HEADER_SEARCH_ROWS } from '../columns/findHeader.js';
-import { createRowLimitError, createUnreadableError } from './fileErrors.js';
+import { createColumnLimitError, createRowLimitError, createUnreadableError, MAX_COLUMN_COUNT } from './fileErrors.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const SAMPLE_LENGTH = 64 * 1024;
@@ -52,6 +52,7 @@ export function readCsv(bytes, scoreHeadings) {
           `Row ${rowNumber} has a quotation mark (") that is not closed at the end of its cell.`,
         );
       }
+      if (data.findLastIndex(Boolean) >= MAX_COLUMN_COUNT) throw createColumnLimitError();
       const cells = data.map(cleanCell);
       if (cells.some(Boolean)) rows.push({ rowNumber, cells });
       if (rows.length > LIMITS.importRows + MAX_HEADER_SEARCH_ROWS) throw createRowLimitError();

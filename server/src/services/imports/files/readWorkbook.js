@@ -1,6 +1,7 @@
 import { decodeSpreadsheetText, RuleError } from '@roadtill/core';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
+import { assertSheetSize } from './assertSheetSize.js';
 import { listDisplayFormats, restoreDisplayedText } from './displayedText.js';
 import { createUnreadableError } from './fileErrors.js';
 
@@ -24,7 +25,9 @@ function prepareWorkbook(bytes, currency) {
   const entries = unzipXmlEntries(bytes);
   const displayFormats = listDisplayFormats(strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()), currency);
   for (const name of Object.keys(entries).filter((path) => path.startsWith('xl/worksheets/'))) {
-    entries[name] = strToU8(restoreDisplayedText(strFromU8(entries[name]), displayFormats));
+    const sheetXml = strFromU8(entries[name]);
+    assertSheetSize(sheetXml);
+    entries[name] = strToU8(restoreDisplayedText(sheetXml, displayFormats));
   }
   return zipSync(entries, { level: 0 });
 }

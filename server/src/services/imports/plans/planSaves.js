@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   customerFieldsSchema,
   CUSTOMERS_BY_CODE_KEY,
@@ -7,14 +6,24 @@ import {
   PRODUCTS_BY_SKU_KEY,
   toLookupKey,
 } from '@roadtill/core';
+import { v5 as createNameBasedId } from 'uuid';
 import { z } from 'zod';
 
 const NEW_PRODUCT_DEFAULTS = { uom: 'unit', taxable: true };
 // The length of the longest barcode.
 const MAX_PADDED_KEY_LENGTH = 14;
 
-function planAddition(type, fields) {
-  return { status: 'added', after: fields, operation: { type, payload: { id: randomUUID(), ...fields } } };
+const ID_NAMESPACE = '3d1f6f0a-8c54-4b7e-a2c9-5be07d4c91a6';
+
+/** Derives an id from `key`, so that importing again after a restore brings back the ids that phones' sales name. */
+function deriveUnusedId(records, collection, key) {
+  const id = createNameBasedId(`${collection}\n${key}`, ID_NAMESPACE);
+  // The record that first had this key may since have been given another.
+  return records.get(collection, id) ? deriveUnusedId(records, collection, id) : id;
+}
+
+function planAddition(type, id, fields) {
+  return { status: 'added', after: fields, operation: { type, payload: { id, ...fields } } };
 }
 
 function planUpdate(type, record, fields) {
@@ -30,21 +39,21 @@ function isContainedAddress(address, storedAddress) {
   return address.split(/[,\n]/).every((part) => storedParts.includes(toLookupKey(part)));
 }
 
-function planCustomer({ code, isAddressPartial, ...fields }, customer) {
+function planCustomer({ code, isAddressPartial, ...fields }, customer, createId) {
   if (!customer) {
     if (!fields.name) return { status: 'refused', message: 'A new customer needs a name.' };
-    return planAddition('customer.save', { code, ...fields });
+    return planAddition('customer.save', createId(), { code, ...fields });
   }
   // A blank street beside a filled city must not shorten the stored address.
   if (isAddressPartial && fields.address && isContainedAddress(fields.address, customer.address)) delete fields.address;
   return planUpdate('customer.save', customer, fields);
 }
 
-function planProduct({ sku, ...fields }, product) {
+function planProduct({ sku, ...fields }, product, createId) {
   if (product) return planUpdate('product.save', product, fields);
   const missingName = ['name', 'price'].find((name) => fields[name] === undefined);
   if (missingName) return { status: 'refused', message: `A new product needs a ${missingName}.` };
-  return planAddition('product.save', { sku, ...NEW_PRODUCT_DEFAULTS, ...fields });
+  return planAddition('product.save', createId(), { sku, ...NEW_PRODUCT_DEFAULTS, ...fields });
 }
 
 /** Returns the keys that a spreadsheet would have saved as the number `key`. */
@@ -59,7 +68,7 @@ function createSavePlanner({ schema, index, keyField, planRow }) {
     const [record] = records.find(index, toLookupKey(key));
     const paddedRecords = record ? [] : listPaddedKeys(key).flatMap((paddedKey) => records.find(index, paddedKey));
     const original = paddedRecords.find(({ name }) => !row.name || name === row.name);
-    if (!original) return planRow(row, record);
+    if (!original) return planRow(row, record, () => deriveUnusedId(records, index.collection, toLookupKey(key)));
     const message = `${key} looks like ${original[keyField]} without its zeros. Format the column as text and put them back.`;
     return { status: 'refused', message };
   }
