@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { drawOnSignaturePad, getButton, getField, readFromMail, submitSignInForm } from './support/accounts.js';
+import { getButton, getField } from './support/locators.js';
+import { drawOnSignaturePad, readFromMail, submitSignInForm } from './support/accounts.js';
 import { expect, expectAccessible, test } from './support/index.js';
 
 const NEW_PASSWORD = 'a brand new password';

@@ -1,4 +1,5 @@
-import { drawOnSignaturePad, getButton, getField, readFromMail } from './support/accounts.js';
+import { getButton, getField } from './support/locators.js';
+import { drawOnSignaturePad, readFromMail } from './support/accounts.js';
 import { DESKTOP_WIDTH, expect, expectAccessible, test } from './support/index.js';
 
 const openRow = (page, title) => page.getByRole('button', { name: new RegExp(`^${title}`) }).click();
@@ -10,7 +11,7 @@ async function saveNamedRecord(page, name, submitTitle) {
   await expect(getButton(page, submitTitle)).toBeHidden();
 }
 
-async function tickOption(page, fieldLabel, optionName) {
+async function checkOption(page, fieldLabel, optionName) {
   await openRow(page, `${fieldLabel}:`);
   await page.getByRole('checkbox', { name: optionName }).click();
   await getButton(page, 'Done').click();
@@ -46,8 +47,8 @@ test('acceptance check 1: an invited rep in a fresh company can pay only into th
   await getButton(page, 'Add and invite').click();
   await expect(page.getByText('Ravi Rep has not chosen a password yet.')).toBeVisible();
   await getButton(page, 'Edit user').click();
-  await tickOption(page, 'Warehouses', 'Van 1');
-  await tickOption(page, 'Journals', 'Van 1 cash');
+  await checkOption(page, 'Warehouses', 'Van 1');
+  await checkOption(page, 'Journals', 'Van 1 cash');
   await expectAccessible(page);
   await getButton(page, 'Save user').click();
 

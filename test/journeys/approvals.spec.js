@@ -1,4 +1,4 @@
-import { getButton, getField } from './support/accounts.js';
+import { getButton, getField } from './support/locators.js';
 import { askForCode, enterCode, getCodeSheet, issueLatestCode } from './support/approvals.js';
 import { DESKTOP_WIDTH, expect, expectAccessible, test } from './support/index.js';
 

@@ -1,5 +1,5 @@
 import { expect, expectAccessible, test } from './support/index.js';
-import { getButton, getVisibleText } from './support/orders.js';
+import { getButton, getVisibleText } from './support/locators.js';
 
 test('a case logged offline is answered by the CSR, and the rep sees the answer', async ({ company, openDevice }) => {
   const customer = await company.addCustomer();

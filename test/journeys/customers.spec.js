@@ -48,7 +48,7 @@ test('search ignores accents and phone punctuation, and Overdue keeps only late 
   for (const query of ['LUMIERE', '5415550117']) {
     await page.getByRole('searchbox').fill(query);
     await expect(rows).toHaveText([/Café Lumière/]);
-    await getButton(page, 'Clear').click();
+    await getButton(page, /^Clear/).click();
     await expect(rows).toHaveCount(2);
   }
   await page.getByRole('radio', { name: 'Overdue' }).click();
@@ -71,7 +71,7 @@ test('a customer refused for a taken code is fixed from the sync queue', async (
   await phone.setAirplaneMode(false);
 
   await getButton(page, 'Sync status: 1 failed').click();
-  await getButton(page, 'Fix').click();
+  await getButton(page, /^Fix/).click();
   await expect(getVisibleText(page, 'The code C-0001 already belongs to Corner Pantry.')).toBeVisible();
   await getTextbox(page, 'Code').fill('C-0002');
   await getButton(page, 'Save customer').click();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { acceptDayClose, closeDay } from './support/dayClose.js';
 import { DESKTOP_WIDTH, expect, expectAccessible, test } from './support/index.js';
-import { expectSyncStatus, getButton } from './support/orders.js';
+import { expectSyncStatus, getButton } from './support/locators.js';
 
 test('a rep closes the day offline, and the Manager’s acceptance posts the van count', async ({
   company,

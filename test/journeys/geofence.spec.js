@@ -1,6 +1,7 @@
 import { getDistanceMeters } from '@roadtill/core';
 import { expect, getTownPosition, test, TOWN_CENTER } from './support/index.js';
-import { getButton, reviewOrder, signAndConfirm, startOrder } from './support/orders.js';
+import { getButton } from './support/locators.js';
+import { reviewOrder, signAndConfirm, startOrder } from './support/orders.js';
 
 const SHOP_PIN = getTownPosition(0, 1001);
 const LOCATION_NEEDED = 'Location needed for this customer';

@@ -1,5 +1,5 @@
 import { DESKTOP_WIDTH, expect, expectAccessible, test } from './support/index.js';
-import { getButton, getVisibleText } from './support/orders.js';
+import { getButton, getVisibleText } from './support/locators.js';
 
 const toCsvFile = (text) => ({ name: 'rows.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
 

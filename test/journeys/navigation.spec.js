@@ -21,7 +21,7 @@ test('the browser’s Back, Forward and reload follow the sidebar', async ({ com
   await page.getByRole('link', { name: 'Customers' }).click();
   await expect(page).toHaveURL(/customers$/);
   await page.getByRole('link', { name: 'Products' }).click();
-  await getButton(page, 'Still water').click();
+  await getButton(page, /Still water/).click();
   await expect(page).toHaveURL(/products\/edit\?productId=/);
 
   await page.goBack();

@@ -1,14 +1,7 @@
 import { approveWithCode } from './support/approvals.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import {
-  expectSyncStatus,
-  getButton,
-  getVisibleText,
-  openOrder,
-  reviewOrder,
-  signAndConfirm,
-  startOrder,
-} from './support/orders.js';
+import { expectSyncStatus, getButton, getVisibleText } from './support/locators.js';
+import { openOrder, reviewOrder, signAndConfirm, startOrder } from './support/orders.js';
 
 const listInvoiceTotals = async (company) => (await company.listRecords('invoices')).map(({ total }) => total);
 

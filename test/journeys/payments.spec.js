@@ -7,7 +7,7 @@ import {
   test,
   TOWN_CENTER,
 } from './support/index.js';
-import { expectSyncStatus, getButton, getVisibleText } from './support/orders.js';
+import { expectSyncStatus, getButton, getVisibleText } from './support/locators.js';
 
 /** Adds a customer with one invoice for each of `totals`, oldest first. */
 async function addAccount(company, totals, customerFields) {

@@ -1,6 +1,6 @@
-import { drawOnSignaturePad, getField } from './support/accounts.js';
+import { expectSyncStatus, getButton, getField } from './support/locators.js';
+import { drawOnSignaturePad } from './support/accounts.js';
 import { DESKTOP_WIDTH, expect, test } from './support/index.js';
-import { expectSyncStatus, getButton } from './support/orders.js';
 
 // One worker runs this file in order, so the portal is built once.
 test.describe.configure({ mode: 'default' });

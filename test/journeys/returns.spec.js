@@ -1,6 +1,6 @@
 import { approveWithCode, askForCode, enterCode, getCodeSheet, issueLatestCode } from './support/approvals.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { expectSyncStatus, getButton, getVisibleText } from './support/orders.js';
+import { expectSyncStatus, getButton, getVisibleText } from './support/locators.js';
 
 /** Sells 5 of a product that the van then holds 20 of. */
 async function addSoldProduct(company, price) {

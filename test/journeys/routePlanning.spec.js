@@ -1,6 +1,6 @@
 import { addDaysToDate } from '@roadtill/core';
 import { DESKTOP_WIDTH, expect, expectAccessible, getTownPosition, test } from './support/index.js';
-import { getButton, getVisibleText } from './support/orders.js';
+import { getButton, getVisibleText } from './support/locators.js';
 import {
   addShops,
   createMousePointer,

@@ -1,12 +1,6 @@
 import { expect, expectAccessible, test } from './support/index.js';
-import {
-  expectSyncStatus,
-  getButton,
-  getVisibleText,
-  reviewOrder,
-  signAndConfirm,
-  startOrder,
-} from './support/orders.js';
+import { expectSyncStatus, getButton, getVisibleText } from './support/locators.js';
+import { reviewOrder, signAndConfirm, startOrder } from './support/orders.js';
 
 const listInvoices = async (company) =>
   (await company.listRecords('invoices')).map(({ total, state }) => ({ total, state }));

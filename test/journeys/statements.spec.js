@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { expect, expectAccessible, readPdfText, test } from './support/index.js';
-import { getButton, getVisibleText } from './support/orders.js';
+import { getButton, getVisibleText } from './support/locators.js';
 
 // The last March that has ended, so that a device's 400 days of history cover it.
 const MARCH_YEAR = new Date().getUTCFullYear() - (new Date().toISOString().slice(5) < '04-02' ? 1 : 0);

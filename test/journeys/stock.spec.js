@@ -1,5 +1,5 @@
 import { DESKTOP_WIDTH, expect, expectAccessible, test } from './support/index.js';
-import { getButton, getVisibleText } from './support/orders.js';
+import { getButton, getVisibleText } from './support/locators.js';
 
 test('a Manager refills what the van sold, as far as the depot can', async ({ company, openDevice }) => {
   const depot = await company.addWarehouse({ name: 'Depot', type: 'main' });

@@ -1,5 +1,6 @@
 import { DESKTOP_WIDTH, expect, expectAccessible, test } from './support/index.js';
-import { expectSyncStatus, getButton, getVisibleText, reviewOrder, signAndConfirm } from './support/orders.js';
+import { expectSyncStatus, getButton, getVisibleText } from './support/locators.js';
+import { reviewOrder, signAndConfirm } from './support/orders.js';
 import { addShops, expectMapOrder, publishRoute } from './support/routes.js';
 
 test('a day driven offline survives a restart and a republish, and reaches the Manager', async ({

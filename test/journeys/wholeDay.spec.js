@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { acceptDayClose, closeDay } from './support/dayClose.js';
 import { DESKTOP_WIDTH, expect, test } from './support/index.js';
-import { expectSyncStatus, getButton, reviewOrder, signAndConfirm } from './support/orders.js';
+import { expectSyncStatus, getButton } from './support/locators.js';
+import { reviewOrder, signAndConfirm } from './support/orders.js';
 
 const openSection = (page, name) => page.getByRole('link', { name }).click();
 

@@ -30,7 +30,7 @@ function findClosesEndingSince(records, repId, time) {
 }
 
 /** Puts a document whose period is already closed on a close that is not accepted yet, or else on the next one. */
-function placeLateDocument(context, collection, record) {
+function assignLateDocument(context, collection, record) {
   const closes = findClosesEndingSince(context.records, record.repId, record.createdAt);
   if (closes.length === 0) return;
   const { number, amount, customerId } = describeArrival(record);
@@ -88,7 +88,7 @@ export function trackAppliedOperation(context, { collection, isImmutable }) {
   const { records, operation } = context;
   const newRecord = isImmutable && records.get(collection, operation.payload.id);
   if (newRecord && COVERED_COLLECTIONS.includes(collection) && !newRecord.isOpening)
-    placeLateDocument(context, collection, newRecord);
+    assignLateDocument(context, collection, newRecord);
   if (newRecord && collection === 'paymentReversals') removeReversedPayment(context, newRecord);
   updateListedNumber(context, (issued) => {
     const record = records.get(issued.collection, issued.id);

@@ -1,9 +1,5 @@
 import { expect } from '@playwright/test';
-
-// Screens under the visible one stay mounted, so labels can repeat.
-export const getField = (page, label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
-
-export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
+import { getField } from './locators.js';
 
 export async function submitSignInForm(page, { email, password }) {
   await getField(page, 'E-mail').fill(email);

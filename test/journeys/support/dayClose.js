@@ -1,4 +1,4 @@
-import { getButton } from './orders.js';
+import { getButton } from './locators.js';
 
 /** Closes the day from Today, and ends on the new close. `counts` is `[{ product, qty }]`. */
 export async function closeDay(page, { countedCash, counts = [] }) {

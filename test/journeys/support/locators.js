@@ -1,10 +1,18 @@
-// `scope` is a page or a locator. A string `name` matches any part of the accessible name.
+import { expect } from '@playwright/test';
 
-export const getButton = (scope, name) => scope.getByRole('button', { name });
+// `scope` is a page or a locator. Screens under the top one stay mounted, so text and labels are filtered to the visible.
+
+/** A string `name` must equal the accessible name. Use a RegExp to match a part. */
+export const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 
 export const getTextbox = (scope, name) => scope.getByRole('textbox', { name });
 
+export const getField = (scope, label) => scope.getByLabel(label, { exact: true }).filter({ visible: true });
+
 export const getTitle = (scope) => scope.getByRole('heading', { level: 1 });
 
-/** Screens under the top one stay mounted, so their text has to be filtered out. */
 export const getVisibleText = (scope, text) => scope.getByText(text).filter({ visible: true });
+
+export function expectSyncStatus(page, status) {
+  return expect(getButton(page, `Sync status: ${status}`)).toBeVisible();
+}

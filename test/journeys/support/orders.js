@@ -1,12 +1,4 @@
-import { expect } from '@playwright/test';
-
-export const getButton = (page, name) => page.getByRole('button', { name, exact: true });
-
-export const getVisibleText = (page, text) => page.getByText(text).filter({ visible: true });
-
-export function expectSyncStatus(page, status) {
-  return expect(getButton(page, `Sync status: ${status}`)).toBeVisible();
-}
+import { getButton } from './locators.js';
 
 /** Opens the order editor for `customer` from the Sell tab and types `qty` of `product`. */
 export async function startOrder(page, { customer, product, qty }) {

@@ -17,11 +17,11 @@ const DAYS_BY_UNIT = { day: 1, week: 7 };
 
 export function DateStepper({ value, onChange, unit, format }) {
   const today = useToday();
-  const step = (direction) => onChange(addDaysToDate(value, direction * DAYS_BY_UNIT[unit]));
+  const shiftDate = (direction) => onChange(addDaysToDate(value, direction * DAYS_BY_UNIT[unit]));
   return (
     <Row gap={4}>
-      <IconButton icon="chevron-back" size={20} label={`Previous ${unit}`} onPress={() => step(-1)} />
-      <IconButton icon="chevron-forward" size={20} label={`Next ${unit}`} onPress={() => step(1)} />
+      <IconButton icon="chevron-back" size={20} label={`Previous ${unit}`} onPress={() => shiftDate(-1)} />
+      <IconButton icon="chevron-forward" size={20} label={`Next ${unit}`} onPress={() => shiftDate(1)} />
       <DateField
         label="Date"
         isLabelHidden
