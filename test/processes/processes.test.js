@@ -111,4 +111,11 @@ describe('two server processes on one database', { timeout: 180_000 }, () => {
     }
     assert.equal(phone.app.view.get('customers', company.customerId).balance, 60);
   });
+
+  it('stop cleanly when a service manager sends SIGTERM to npm', async () => {
+    const [{ subprocess, logEntries }] = cluster.servers;
+    subprocess.kill('SIGTERM');
+    await waitUntil(() => logEntries.some(({ msg }) => msg === 'Server stopping'));
+    assert.equal((await subprocess).exitCode, 0);
+  });
 });
