@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { addDaysToDate } from '../common/dates.js';
 import { formatCount } from '../common/format.js';
+import { createDefaultedSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import { createSetSchema, dateSchema, idSchema } from '../common/schemas.js';
 import { MANAGER_ROLES } from '../company/permissions.js';
@@ -72,7 +73,7 @@ export const publishRouteOperation = {
     repId: idSchema,
     date: dateSchema,
     customerIds: createSetSchema(idSchema, { noun: 'stop', max: MAX_ROUTE_STOPS }),
-    repeatDates: createSetSchema(dateSchema, { noun: 'repeat', max: MAX_REPEAT_DATES }).default([]),
+    repeatDates: createDefaultedSchema(createSetSchema(dateSchema, { noun: 'repeat', max: MAX_REPEAT_DATES }), []),
   }),
   roles: MANAGER_ROLES,
   feature: 'routes',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createOptionalSchema } from '../common/optionalSchemas.js';
 import { RuleError } from '../common/RuleError.js';
 import { createOptionalTextSchema, idSchema, positionSchema, reasonSchema } from '../common/schemas.js';
 import { ROLES } from '../company/permissions.js';
@@ -14,7 +15,7 @@ import {
 } from './visitRecord.js';
 
 export const checkOutFieldsSchema = z.object({
-  outcome: z.enum(Object.keys(VISIT_OUTCOME_LABELS), 'Choose an outcome.').optional(),
+  outcome: createOptionalSchema(z.enum(Object.keys(VISIT_OUTCOME_LABELS), 'Choose an outcome.')),
   note: createOptionalTextSchema('Note', { max: 500 }),
 });
 
