@@ -3,12 +3,17 @@ import axe from 'axe-core';
 
 const BLOCKING_IMPACTS = ['serious', 'critical'];
 
-/** Fails if axe-core finds a serious or critical violation on `page`. */
-export async function expectAccessible(page) {
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run({ iframes: false, resultTypes: ['violations'] }));
-  const findings = violations
+/** Describes each serious or critical violation that axe-core finds on `page`. */
+export async function listAxeFindings(page) {
+  if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  const violations = await page.evaluate(
+    async () => (await window.axe.run({ iframes: false, resultTypes: ['violations'] })).violations,
+  );
+  return violations
     .filter(({ impact }) => BLOCKING_IMPACTS.includes(impact))
     .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${id}: ${html}\n${failureSummary}`));
-  expect(findings, 'axe-core findings').toEqual([]);
+}
+
+export async function expectAccessible(page) {
+  expect(await listAxeFindings(page), 'axe-core findings').toEqual([]);
 }

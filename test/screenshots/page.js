@@ -1,0 +1,77 @@
+const QUIET_PERIOD_MS = 120;
+const SETTLE_TIMEOUT_MS = 3000;
+const MIN_TARGET_SIZE = 44;
+
+/** Opens a screen as the browser's Back button would, without a reload and without cached server data. */
+export function openScreen(page, route) {
+  return page.evaluate((target) => {
+    const { addressCodec, queryClient } = window.roadtillDev;
+    queryClient.removeQueries();
+    history.replaceState(null, '', addressCodec.formatAddress(target));
+    dispatchEvent(new PopStateEvent('popstate'));
+  }, route);
+}
+
+export async function openSheet(page, buttonName) {
+  await page.getByRole('button', { name: buttonName }).last().click();
+  await page.getByRole('dialog').waitFor();
+}
+
+/** Waits for the document in the screen's preview frame, if it has one. */
+export async function waitForPreview(page) {
+  const frame = page.locator('iframe');
+  if (await frame.isVisible()) await frame.contentFrame().locator('table').first().waitFor();
+}
+
+export function getOpenScreenName(page) {
+  return page.evaluate(() => window.roadtillDev.addressCodec.parseAddress(location.pathname)?.name);
+}
+
+export function hasActiveQuery(page) {
+  return page.evaluate(() => window.roadtillDev.queryClient.getQueryCache().findAll({ type: 'active' }).length > 0);
+}
+
+export function waitForQueries(page) {
+  return page.waitForFunction(() => window.roadtillDev.queryClient.isFetching() === 0);
+}
+
+/** Resolves once no element has been added or removed for QUIET_PERIOD_MS, or after SETTLE_TIMEOUT_MS. */
+export function waitForStableDom(page) {
+  return page.evaluate(
+    async ([quietPeriodMs, timeoutMs]) => {
+      const startedAt = performance.now();
+      let changedAt = startedAt;
+      const observer = new MutationObserver(() => (changedAt = performance.now()));
+      observer.observe(document.body, { childList: true, subtree: true });
+      do {
+        // The second frame paints what `onLayout` measured in the first.
+        await new Promise(requestAnimationFrame);
+        await new Promise(requestAnimationFrame);
+      } while (performance.now() - changedAt < quietPeriodMs && performance.now() - startedAt < timeoutMs);
+      observer.disconnect();
+    },
+    [QUIET_PERIOD_MS, SETTLE_TIMEOUT_MS],
+  );
+}
+
+export function scrollToEnd(page) {
+  return page.evaluate(() => {
+    const isScrollable = (element) => getComputedStyle(element).overflowY === 'auto';
+    for (const element of [...document.querySelectorAll('div')].filter(isScrollable))
+      element.scrollTop = element.scrollHeight;
+  });
+}
+
+/** Describes each visible control that is smaller than MIN_TARGET_SIZE in either direction. */
+export function listSmallTargets(page) {
+  return page.evaluate((minimumSize) => {
+    const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
+    return [...document.querySelectorAll(roles.map((role) => `[role="${role}"]`).join())]
+      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
+      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minimumSize)
+      .map(
+        ({ offsetWidth, offsetHeight, ariaLabel, textContent }) =>
+          `"${ariaLabel ?? textContent}" is ${offsetWidth} × ${offsetHeight} px`,
+      );
+  }, MIN_TARGET_SIZE);
+}
