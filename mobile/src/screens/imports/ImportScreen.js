@@ -5,7 +5,7 @@ import { KIND_DETAILS } from './labels.js';
 
 export function ImportScreen({ navigation }) {
   return (
-    <Screen hasBell>
+    <Screen>
       <OfflineNotice activity="Importing" />
       <Section
         title="What do you want to import?"
