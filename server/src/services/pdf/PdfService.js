@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { HttpError } from '../../middlewares/HttpError.js';
-import { PrintBrowser } from './PrintBrowser.js';
+import { PrintProcess } from './PrintProcess.js';
 
 const DEFAULT_OPTIONS = { concurrency: 2, maxWaitingCount: 100, timeoutMs: 60_000, idleTimeoutMs: 300_000 };
 
@@ -54,7 +54,7 @@ export class PdfService {
 
   getBrowser() {
     if (this.browserPromise) return this.browserPromise;
-    const browserPromise = PrintBrowser.launch(this.options.chromiumPath);
+    const browserPromise = PrintProcess.launch(this.options.chromiumPath);
     const releaseBrowser = () => {
       if (this.browserPromise === browserPromise) this.browserPromise = null;
     };

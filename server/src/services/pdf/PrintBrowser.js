@@ -1,8 +1,5 @@
+import { chromium } from 'playwright-core';
 import { HttpError } from '../../middlewares/HttpError.js';
-import { findChromium } from './findChromium.js';
-
-const MISSING_CHROMIUM_MESSAGE =
-  'The server cannot make PDFs because it has no Chromium. Ask your Admin to install it, or to set CHROMIUM_PATH.';
 
 const LAUNCH_OPTIONS = {
   args: ['--disable-gpu', '--host-resolver-rules=MAP * ~NOTFOUND'],
@@ -16,11 +13,7 @@ export class PrintBrowser {
   // Opening a tab takes longer than printing a short document, so tabs are reused.
   idleTabs = [];
 
-  static async launch(chromiumPath) {
-    const executablePath = findChromium(chromiumPath);
-    if (!executablePath) throw new HttpError(503, 'pdf_unavailable', MISSING_CHROMIUM_MESSAGE);
-    // Imported on first use, because the library adds to the server's start-up time and memory.
-    const { chromium } = await import('playwright-core');
+  static async launch(executablePath) {
     const browser = await chromium.launch({ executablePath, ...LAUNCH_OPTIONS });
     return new PrintBrowser(browser, await browser.newContext({ javaScriptEnabled: false, offline: true }));
   }
