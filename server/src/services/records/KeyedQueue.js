@@ -1,15 +1,22 @@
-/** Runs the tasks of each key one at a time, in the order in which they were added. */
+import pLimit from 'p-limit';
+
+/** Starts the tasks of each key in the order in which they were added, at most `concurrency` at a time. */
 export class KeyedQueue {
-  tailsByKey = new Map();
+  queuesByKey = new Map();
+
+  constructor({ concurrency = 1 } = {}) {
+    this.concurrency = concurrency;
+  }
 
   async add(key, task) {
-    const previous = this.tailsByKey.get(key) ?? Promise.resolve();
-    const current = previous.then(task, task);
-    this.tailsByKey.set(key, current);
+    if (!this.queuesByKey.has(key)) this.queuesByKey.set(key, { runLimited: pLimit(this.concurrency), taskCount: 0 });
+    const queue = this.queuesByKey.get(key);
+    queue.taskCount += 1;
     try {
-      return await current;
+      return await queue.runLimited(task);
     } finally {
-      if (this.tailsByKey.get(key) === current) this.tailsByKey.delete(key);
+      queue.taskCount -= 1;
+      if (queue.taskCount === 0) this.queuesByKey.delete(key);
     }
   }
 }
