@@ -17,8 +17,18 @@ export const dateSchema = z.iso
   .date('Use a date in the form YYYY-MM-DD.')
   .refine((date) => date >= '1900' && date < '2200', 'Use a date between 1900 and 2199.');
 
-export const timeSchema = z.iso
-  .datetime({ offset: true, error: 'Use an ISO 8601 time.' })
+const INVALID_TIME = 'Use an ISO 8601 time with its zone, such as 2027-01-31T09:30:00Z.';
+
+// ISO 8601 also allows a time without seconds, and the offsets +0400 and +04.
+const toRfc3339 = (time) =>
+  time
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/([+-]\d\d)(\d\d)?$/, (_offset, hours, minutes = '00') => `${hours}:${minutes}`);
+
+export const timeSchema = z
+  .string(INVALID_TIME)
+  .overwrite(toRfc3339)
+  .pipe(z.iso.datetime({ offset: true, error: INVALID_TIME }))
   .refine((time) => time >= '1900' && time < '9000', 'That time is out of range.')
   .transform((time) => new Date(time).toISOString());
 

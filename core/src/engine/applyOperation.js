@@ -8,12 +8,18 @@ import { RecordOverlay } from './RecordOverlay.js';
 import { getOperationDefinition, getOperationDocument } from './registry.js';
 
 // These fields describe how a document was submitted, not what it says.
-const omitSubmissionFields = ({ tmpNumber: _tmp, position: _position, otpRequestId: _otp, ...content }) => content;
+const SUBMISSION_FIELDS = ['tmpNumber', 'position', 'otpRequestId'];
+
+/** Returns the fields of `payload` that make its document what it is. An empty field equals one that is left out. */
+function pickContentFields(payload) {
+  const isContent = ([field, value]) => !SUBMISSION_FIELDS.includes(field) && (value ?? '') !== '';
+  return Object.fromEntries(Object.entries(payload).filter(isContent));
+}
 
 function getFirstOutcome(context, definition, existingDocument) {
   const original = context.records.get('operations', existingDocument.operationId);
   const { type, payload } = context.operation;
-  if (original?.type !== type || !dequal(omitSubmissionFields(original.payload), omitSubmissionFields(payload))) {
+  if (original?.type !== type || !dequal(pickContentFields(original.payload), pickContentFields(payload))) {
     const { label } = COLLECTIONS[definition.collection];
     throw new RuleError(
       'duplicate',

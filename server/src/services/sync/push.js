@@ -16,6 +16,15 @@ const pushSchema = z.object({
 // Parsing one push at a time lets the first reach the database while the others are still being parsed.
 const parseQueue = new KeyedQueue();
 
+function parseOperations(companyId, inputs) {
+  return parseQueue.add(companyId, () => mapInTimeSlices(inputs, parsePushedOperation));
+}
+
+/** Ids are stored in lower case, but a sender matches results by each id as it wrote it. */
+function restoreSentIds({ timestamp, results }, sentIds) {
+  return { timestamp, results: results.map((result, index) => ({ ...result, id: result.id && sentIds[index] })) };
+}
+
 /** Applies the untrusted `body` of a push as `user`. Returns `{ timestamp, results }`, with results in request order. */
 export async function pushOperations(dependencies, user, body) {
   const { deviceId, operations: inputs, checkpoint } = parseInput(pushSchema, body);
@@ -24,6 +33,10 @@ export async function pushOperations(dependencies, user, body) {
     throw new HttpError(413, 'limit_exceeded', message);
   }
   if (checkpoint) await assertKnownCommit(dependencies.database, user.companyId, checkpoint);
-  const operations = await parseQueue.add(user.companyId, () => mapInTimeSlices(inputs, parsePushedOperation));
-  return commitPush(dependencies, user.companyId, { actorId: user.id, deviceId, operations });
+  const operations = await parseOperations(user.companyId, inputs);
+  const sentIds = inputs.map((input) => input?.id);
+  // Not awaited, so that the unparsed `body` is released while the push waits for its commit.
+  return commitPush(dependencies, user.companyId, { actorId: user.id, deviceId, operations }).then((reply) =>
+    restoreSentIds(reply, sentIds),
+  );
 }
