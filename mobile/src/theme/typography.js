@@ -2,7 +2,7 @@ export const fonts = { regular: 'Inter_400Regular', semibold: 'Inter_600SemiBold
 
 const tabularDigits = { fontVariant: ['tabular-nums'] };
 
-export const typography = {
+const variants = {
   pageTitle: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 36, letterSpacing: -0.5 },
   figure: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6, ...tabularDigits },
   total: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3, ...tabularDigits },
@@ -17,3 +17,8 @@ export const typography = {
   captionStrong: { fontFamily: fonts.semibold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
 };
+
+// The screens are in English. Without a direction, a line that starts with an Arabic name or amount is reversed.
+export const typography = Object.fromEntries(
+  Object.entries(variants).map(([name, style]) => [name, { ...style, writingDirection: 'ltr' }]),
+);
