@@ -1,30 +1,34 @@
 import { ROLE_LABELS } from '@roadtill/core';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Avatar, CountBadge, Icon, Logo, Text, Touchable } from '../components/index.js';
 import { useCompany, useUser } from '../store/index.js';
 import { createStyles, useTheme } from '../theme/index.js';
 import { TABS_ROUTE } from './linking.js';
 import { describeEntry } from './menu.js';
+import { countRowGroups, TILE_HEIGHT, TILES_PER_ROW } from './sidebarLayout.js';
 import { useMenu, useMenuCounts } from './useMenu.js';
 
-function SidebarLink({ entry, count, isCurrent, onPress }) {
+function SidebarLink({ entry, count, isCurrent, isTile, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isCurrent ? colors.onPrimary : colors.sidebarText;
+  const rowVariant = isCurrent ? 'label' : 'small';
   return (
     <Touchable
       role="link"
       aria-label={describeEntry(entry, count)}
       aria-current={isCurrent ? 'page' : undefined}
       onPress={onPress}
-      style={[styles.link, isCurrent && styles.currentLink]}
+      style={[styles.link, isTile ? styles.tile : styles.row, isCurrent && styles.currentLink]}
     >
       <Icon name={entry.icon} size={20} color={color} />
-      <Text variant={isCurrent ? 'label' : 'small'} numberOfLines={1} style={[styles.fill, { color }]}>
+      <Text variant={isTile ? 'badge' : rowVariant} numberOfLines={1} style={[!isTile && styles.fill, { color }]}>
         {entry.label}
       </Text>
-      <CountBadge count={count} />
+      <View style={isTile && styles.tileBadge}>
+        <CountBadge count={count} />
+      </View>
     </Touchable>
   );
 }
@@ -37,6 +41,8 @@ export function Sidebar({ navigation, openNames }) {
   const company = useCompany();
   const { groups } = useMenu();
   const counts = useMenuCounts();
+  const { height } = useWindowDimensions();
+  const rowGroupCount = countRowGroups(groups, height - insets.top - insets.bottom);
   const menuNames = groups.flatMap(({ entries }) => entries.map(({ name }) => name));
   const currentName = openNames.findLast((name) => name === 'Profile' || menuNames.includes(name));
 
@@ -63,13 +69,14 @@ export function Sidebar({ navigation, openNames }) {
       </View>
       <ScrollView contentContainerStyle={styles.groups}>
         {groups.map(({ title, entries }, index) => (
-          <View key={title} style={index > 0 && styles.laterGroup}>
+          <View key={title} style={[index > 0 && styles.laterGroup, index >= rowGroupCount && styles.tiles]}>
             {entries.map((entry) => (
               <SidebarLink
                 key={entry.name}
                 entry={entry}
                 count={counts[entry.name]}
                 isCurrent={entry.name === currentName}
+                isTile={index >= rowGroupCount}
                 onPress={() => openEntry(entry)}
               />
             ))}
@@ -107,15 +114,11 @@ const useStyles = createStyles(({ colors, sizes }) => ({
   },
   groups: { paddingHorizontal: 14, paddingBottom: 8 },
   laterGroup: { marginTop: 4, paddingTop: 4, borderTopWidth: 1, borderColor: colors.sidebarHighlight },
-  link: {
-    minHeight: sizes.target,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingHorizontal: 12,
-    borderRadius: 10,
-    outlineOffset: -2,
-  },
+  link: { alignItems: 'center', borderRadius: 10, outlineOffset: -2 },
+  row: { minHeight: sizes.target, flexDirection: 'row', gap: 12, paddingHorizontal: 12 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
+  tile: { width: `${Math.floor(100 / TILES_PER_ROW)}%`, minHeight: TILE_HEIGHT, justifyContent: 'center', gap: 2 },
+  tileBadge: { position: 'absolute', top: 0, right: 2 },
   currentLink: { backgroundColor: colors.primary },
   profile: {
     flexDirection: 'row',

@@ -1,0 +1,18 @@
+export const TILES_PER_ROW = 3;
+export const TILE_HEIGHT = 50;
+const ROW_HEIGHT = 44;
+const DIVIDER_HEIGHT = 9;
+const BRAND_AND_PROFILE_HEIGHT = 144;
+
+function getSidebarHeight(groups, rowGroupCount) {
+  const getGroupHeight = ({ entries }, index) =>
+    index < rowGroupCount ? entries.length * ROW_HEIGHT : Math.ceil(entries.length / TILES_PER_ROW) * TILE_HEIGHT;
+  return groups.map(getGroupHeight).reduce((sum, height) => sum + height + DIVIDER_HEIGHT, BRAND_AND_PROFILE_HEIGHT);
+}
+
+/** Returns how many of `groups` are shown as rows. The rest become tiles, so that all fit in `availableHeight`. */
+export function countRowGroups(groups, availableHeight) {
+  let rowGroupCount = groups.length;
+  while (rowGroupCount > 1 && getSidebarHeight(groups, rowGroupCount) > availableHeight) rowGroupCount--;
+  return rowGroupCount;
+}
