@@ -1,6 +1,7 @@
 export { useAnimatedNumber } from './useAnimatedNumber.js';
 export { useAsyncPress } from './useAsyncPress.js';
 export { AllowedScreensContext, useAllowedScreens, useCanOpen } from './useCanOpen.js';
+export { useCurrentVisit } from './useCurrentVisit.js';
 export { useDebouncedValue } from './useDebouncedValue.js';
 export { DialogsContext, useDialogs } from './useDialogs.js';
 export { useDisclosure } from './useDisclosure.js';

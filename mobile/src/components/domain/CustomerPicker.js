@@ -1,27 +1,17 @@
 import { searchCustomers } from '@roadtill/core';
-import { useMemo } from 'react';
-import { useSortedRecords } from '../../hooks/index.js';
-import { Avatar } from '../base/Avatar.js';
-import { joinDetails } from '../base/joinDetails.js';
 import { EmptyState } from '../feedback/EmptyState.js';
 import { RecordPicker } from './RecordPicker.js';
+import { useCustomerOptions } from './useCustomerOptions.js';
 
-const describeCustomer = ({ name, code, address }) => ({
-  leading: <Avatar name={name} />,
-  title: name,
-  subtitle: joinDetails(code, address),
-});
-
-function OpenCustomerPicker({ filter, ...pickerProps }) {
-  const customers = useSortedRecords('customers');
-  const records = useMemo(() => (filter ? customers.filter(filter) : customers), [customers, filter]);
+function OpenCustomerPicker({ getRowProps, ...pickerProps }) {
+  const { customers, describeCustomer } = useCustomerOptions();
   return (
     <RecordPicker
       title="Choose a customer"
       placeholder="Name, code or phone"
-      records={records}
+      records={customers}
       search={searchCustomers}
-      describeRecord={describeCustomer}
+      describeRecord={(customer) => ({ ...describeCustomer(customer), ...getRowProps?.(customer) })}
       empty={
         <EmptyState
           icon="people"
@@ -34,7 +24,7 @@ function OpenCustomerPicker({ filter, ...pickerProps }) {
   );
 }
 
-/** A RecordPicker over the customers that pass `filter`. */
+/** A RecordPicker over the customers. `getRowProps(customer)` returns additional ListRow props. */
 export function CustomerPicker({ isOpen = true, ...pickerProps }) {
   return isOpen ? <OpenCustomerPicker {...pickerProps} /> : null;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Avatar, CustomerCard, CustomerPicker, joinDetails, Text, useFormField } from '../../components/index.js';
+import { CustomerCard, CustomerPicker, Text, useFormField } from '../../components/index.js';
 import { useFormatters } from '../../store/index.js';
 
 /** The form's `customerId`. It opens its picker at once when no customer is chosen. */
@@ -9,10 +9,7 @@ export function PayerField({ customer, isLocked, onChange }) {
   // Null until the user opens or closes the picker, so that a restored draft's customer closes it.
   const [isPicking, setIsPicking] = useState(null);
 
-  const describeCustomer = ({ name, code, address, balance }) => ({
-    leading: <Avatar name={name} />,
-    title: name,
-    subtitle: joinDetails(code, address),
+  const describeBalance = ({ balance }) => ({
     value: formatMoney(balance),
     valueTone: balance > 0 ? undefined : 'secondary',
   });
@@ -33,7 +30,7 @@ export function PayerField({ customer, isLocked, onChange }) {
       <CustomerPicker
         isOpen={isPicking ?? !customer}
         title="Who is paying?"
-        describeRecord={describeCustomer}
+        getRowProps={describeBalance}
         onSelect={selectCustomer}
         onClose={() => setIsPicking(false)}
       />

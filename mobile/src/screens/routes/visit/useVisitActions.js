@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { hasPin, isGeofenced, LOCATION_NEEDED_MESSAGE } from '@roadtill/core';
-import { useDialogs, useToast } from '../../../hooks/index.js';
+import { useCurrentVisit, useDialogs, useToast } from '../../../hooks/index.js';
 import { FIX_FAILURE_MESSAGES, getFreshFix } from '../../../location/index.js';
 import { useClient, useCompany, useServices, useUser } from '../../../store/index.js';
 import { CheckOutSheet } from './CheckOutSheet.js';
 import { SkipSheet } from './SkipSheet.js';
-import { useCurrentVisit } from './useCurrentVisit.js';
 
 // A fix that is not required is worth a shorter wait.
 const OPTIONAL_FIX_TIMEOUT_MS = 8000;

@@ -1,5 +1,5 @@
 import { isVisitUnderWay, OPEN_VISITS_BY_REP } from '@roadtill/core';
-import { useIndexedRecords, useServices, useUser } from '../../../store/index.js';
+import { useIndexedRecords, useServices, useUser } from '../store/index.js';
 
 /** Returns the visit that the user is checked in to, or undefined. */
 export function useCurrentVisit() {
