@@ -1,10 +1,10 @@
 import path from 'node:path';
 import { listAxeFindings } from '../journeys/support/accessibility.js';
 import { Device } from '../journeys/support/Device.js';
+import { listOverflows, listSmallTargets } from './layoutChecks.js';
 import {
   getOpenScreenName,
   hasActiveQuery,
-  listSmallTargets,
   openScreen,
   openSheet,
   scrollToEnd,
@@ -50,7 +50,8 @@ async function captureShot(device, shot, viewports, { stateName, outputDirectory
     await waitForStableDom(page);
     await page.screenshot({ path: path.join(outputDirectory, fileName) });
     report.fileCount++;
-    report.addProblems(fileName, [...(await listAxeFindings(page)), ...(await listSmallTargets(page))]);
+    for (const listProblems of [listAxeFindings, listSmallTargets, listOverflows])
+      report.addProblems(fileName, await listProblems(page));
   }
   if (shot.sheetButton) await page.keyboard.press('Escape');
 }

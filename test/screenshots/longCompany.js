@@ -9,6 +9,7 @@ const LONG_NOTE =
 async function addStaff(company) {
   await company.updateSettings({ name: 'Consolidated Northern Provinces Wholesale Distribution Ltd', taxRate: 0.175 });
   company.van = await company.addWarehouse({ name: 'Refrigerated long-wheelbase van, northern district' });
+  await company.addWarehouse({ name: 'Central bonded warehouse and cold store', type: 'main' });
   company.cashJournal = await company.addJournal({ name: 'Northern district refrigerated van cash box' });
   company.bankJournal = await company.addJournal({ name: 'First Agricultural Cooperative Bank account', kind: 'bank' });
   company.manager = await company.addUser({ displayName: 'Wilhelmina Featherstonehaugh-Okonkwo', role: 'manager' });

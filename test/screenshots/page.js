@@ -1,6 +1,5 @@
 const QUIET_PERIOD_MS = 120;
 const SETTLE_TIMEOUT_MS = 3000;
-const MIN_TARGET_SIZE = 44;
 
 /** Opens a screen as the browser's Back button would, without a reload and without cached server data. */
 export function openScreen(page, route) {
@@ -60,18 +59,4 @@ export function scrollToEnd(page) {
     for (const element of [...document.querySelectorAll('div')].filter(isScrollable))
       element.scrollTop = element.scrollHeight;
   });
-}
-
-/** Describes each visible control that is smaller than MIN_TARGET_SIZE in either direction. */
-export function listSmallTargets(page) {
-  return page.evaluate((minimumSize) => {
-    const roles = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch'];
-    return [...document.querySelectorAll(roles.map((role) => `[role="${role}"]`).join())]
-      .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]'))
-      .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minimumSize)
-      .map(
-        ({ offsetWidth, offsetHeight, ariaLabel, textContent }) =>
-          `"${ariaLabel ?? textContent}" is ${offsetWidth} × ${offsetHeight} px`,
-      );
-  }, MIN_TARGET_SIZE);
 }
