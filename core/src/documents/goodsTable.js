@@ -18,7 +18,7 @@ export function renderGoodsTable(lines, taxRate, { formatters, paper }) {
 
   return renderTable(
     [
-      { title: 'Item', render: renderItem },
+      { title: 'Item', kind: 'item', render: renderItem },
       !isRoll && { title: 'Quantity', kind: 'number', render: renderQuantity },
       !isRoll && { title: 'Price', kind: 'number', render: ({ unitPrice }) => formatPrice(unitPrice) },
       { title: 'Amount', kind: 'number', render: ({ amount }) => formatMoney(amount) },

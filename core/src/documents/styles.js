@@ -38,7 +38,7 @@ tr, .unbroken, .highlight { break-inside: avoid; }
 th, td { padding: 0.45em 0.7em; text-align: left; vertical-align: top; }
 th { background: var(--band); font-weight: 600; white-space: nowrap; }
 td { border-bottom: 1px solid var(--rule); }
-.entry { min-width: 6.5em; }
+.entry, .item { min-width: 6.5em; }
 .entry .detail bdi { display: inline-block; }
 .number { text-align: right; }
 .number, .compact { white-space: nowrap; }

@@ -21,6 +21,8 @@ export { ListRow } from './data/ListRow.js';
 export { Stat, StatTiles } from './data/StatTiles.js';
 export { Table } from './data/Table.js';
 export { Timeline } from './data/Timeline.js';
+export { TitleLine } from './data/TitleLine.js';
+export { TwoLineCell } from './data/TwoLineCell.js';
 
 export { CustomerCard } from './domain/CustomerCard.js';
 export { CustomerPicker } from './domain/CustomerPicker.js';

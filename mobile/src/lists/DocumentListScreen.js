@@ -72,7 +72,6 @@ export function DocumentListScreen({
   return (
     <Screen
       scroll={false}
-      hasBell
       title={title}
       footer={footer}
       actions={

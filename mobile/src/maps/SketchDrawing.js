@@ -8,6 +8,8 @@ const PIN_RADIUS = 13;
 const CROWDED_PIN_RADIUS = 10;
 const MAX_UNCROWDED_PIN_COUNT = 15;
 const SQUARE_PIXELS_PER_TITLE = 9000;
+const TITLE_HEIGHT = 14;
+const TITLE_CHARACTER_WIDTH = 6;
 // From the left edge to the right, so that a title stays inside the sketch.
 const TITLE_ANCHORS = ['start', 'middle', 'middle', 'middle', 'end'];
 
@@ -57,12 +59,22 @@ function NumberedPin({ pin: { x, y, label, state }, radius }) {
   );
 }
 
+/** Returns the `dots` whose titles do not run into the title of an earlier one. */
+function omitCollidingDots(dots) {
+  const areColliding = (left, right) =>
+    Math.abs(left.y - right.y) < TITLE_HEIGHT &&
+    Math.abs(left.x - right.x) < Math.max(left.title.length, right.title.length) * TITLE_CHARACTER_WIDTH;
+  const keptDots = [];
+  for (const dot of dots) if (!keptDots.some((keptDot) => areColliding(dot, keptDot))) keptDots.push(dot);
+  return keptDots;
+}
+
 /** Names the dots in view, once there are few enough for their names to fit. */
 function DotTitles({ dots, viewport: { width, height } }) {
   const { colors, fonts } = useTheme();
   const visibleDots = dots.filter(({ x, y }) => x > 0 && x < width && y > 0 && y < height);
   if (visibleDots.length * SQUARE_PIXELS_PER_TITLE > width * height) return null;
-  return visibleDots.map(({ id, x, y, title }) => (
+  return omitCollidingDots(visibleDots).map(({ id, x, y, title }) => (
     <SvgText
       key={id}
       x={x}

@@ -5,7 +5,18 @@ import { Text } from '../base/Text.js';
 import { Touchable } from '../base/Touchable.js';
 
 /** A text action. With `isInline` it keeps its full touch target but takes only the height of its text. */
-export function LinkButton({ title, onPress, icon, label, tone = 'link', size = 'large', isInline, disabled, style }) {
+export function LinkButton({
+  title,
+  onPress,
+  icon,
+  label,
+  tone = 'link',
+  size = 'large',
+  isInline,
+  align,
+  disabled,
+  style,
+}) {
   const styles = useStyles();
   const { handlePress, isBusy } = useAsyncPress(onPress);
   return (
@@ -17,7 +28,7 @@ export function LinkButton({ title, onPress, icon, label, tone = 'link', size = 
       style={[styles.link, isInline && styles.inline, isBusy && styles.busy, style]}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
-      <Text variant={size === 'large' ? 'label' : 'captionStrong'} tone={tone} style={styles.title}>
+      <Text variant={size === 'large' ? 'label' : 'captionStrong'} tone={tone} align={align} style={styles.title}>
         {title}
       </Text>
     </Touchable>
@@ -33,7 +44,7 @@ const useStyles = createStyles(({ sizes }) => ({
     justifyContent: 'center',
     gap: 6,
   },
-  inline: { marginVertical: -12 },
+  inline: { marginVertical: -12, paddingVertical: 12 },
   busy: { opacity: 0.5 },
   title: { flexShrink: 1 },
 }));

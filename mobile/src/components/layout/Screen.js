@@ -17,17 +17,18 @@ const FOCUSED_FIELD_CLEARANCE = 56;
  *
  * @param {boolean} [props.scroll] Pass false when the content scrolls by itself, as a DataList does.
  * @param {'narrow'|'form'|'full'} [props.width] The content's width in the wide layout. "narrow" is also centred.
+ * @param {ReactNode} [props.leadingPane] Without `scroll`: a full-height pane beside the content and its footer.
  */
 export function Screen({
   title,
   actions,
-  hasBell = false,
   hasHeader = true,
   onBack,
   scroll = true,
   scrollRef,
   scrollEnabled,
   width = scroll ? 'form' : 'full',
+  leadingPane,
   footer,
   children,
 }) {
@@ -46,7 +47,13 @@ export function Screen({
       style={[styles.footer, { paddingBottom: bottomInset + 12 }]}
       onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
     >
-      <View style={[widthStyle, styles.footerContent, isWide && width === 'full' && styles.trailingFooterContent]}>
+      <View
+        style={[
+          widthStyle,
+          styles.footerContent,
+          isWide && width === 'full' && !leadingPane && styles.trailingFooterContent,
+        ]}
+      >
         {footer}
       </View>
     </View>
@@ -56,7 +63,7 @@ export function Screen({
     <InputScope>
       <View style={[styles.screen, { paddingLeft: isWide ? 0 : insets.left, paddingRight: insets.right }]}>
         <View style={[{ paddingTop: insets.top }, hasHeader && !isWide && styles.statusBar]}>
-          {hasHeader && <ScreenHeader title={title} actions={actions} hasBell={hasBell} onBack={onBack} />}
+          {hasHeader && <ScreenHeader title={title} actions={actions} onBack={onBack} />}
         </View>
         {scroll ? (
           <>
@@ -79,17 +86,20 @@ export function Screen({
             </KeyboardStickyView>
           </>
         ) : (
-          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.fill}>
-            <View
-              style={[
-                styles.fill,
-                isWide && width === 'form' && styles.formWidthList,
-                !footer && { paddingBottom: bottomInset },
-              ]}
-            >
-              {children}
+          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.panes}>
+            {leadingPane ? <View style={styles.fill}>{leadingPane}</View> : null}
+            <View style={[styles.fill, leadingPane && styles.trailingPane]}>
+              <View
+                style={[
+                  styles.fill,
+                  isWide && width === 'form' && styles.formWidthList,
+                  !footer && { paddingBottom: bottomInset },
+                ]}
+              >
+                {children}
+              </View>
+              {footerBar}
             </View>
-            {footerBar}
           </KeyboardAvoidingView>
         )}
       </View>
@@ -101,6 +111,8 @@ const useStyles = createStyles(({ colors, isWide, sizes }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   statusBar: { backgroundColor: colors.card },
   fill: { flex: 1 },
+  panes: { flex: 1, flexDirection: 'row' },
+  trailingPane: { borderLeftWidth: 1, borderColor: colors.border },
   scrollContent: { flexGrow: 1, paddingHorizontal: sizes.gutter, paddingTop: isWide ? 6 : 12 },
   formWidthList: { maxWidth: MAX_WIDTHS.form + 2 * sizes.gutter },
   centeredContent: { justifyContent: 'center' },

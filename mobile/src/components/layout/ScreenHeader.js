@@ -8,7 +8,9 @@ import { IconButton } from '../buttons/IconButton.js';
 import { NotificationBell } from '../domain/NotificationBell.js';
 import { SyncBadge } from '../domain/SyncBadge.js';
 
-export function ScreenHeader({ title, actions, hasBell, onBack }) {
+const MIN_SIDE_WIDTH = 50;
+
+export function ScreenHeader({ title, actions, onBack }) {
   const styles = useStyles();
   const { isWide } = useTheme();
   const navigation = useNavigation();
@@ -20,12 +22,18 @@ export function ScreenHeader({ title, actions, hasBell, onBack }) {
   const backButton = (onBack || isPushed) && (
     <IconButton icon="arrow-back" label="Back" onPress={onBack ?? navigation.goBack} style={styles.back} />
   );
-  const bell = hasBell && screens.has('Notifications') && <NotificationBell />;
+  const bell = !backButton && screens.has('Notifications') && <NotificationBell />;
 
   return (
     <View style={styles.header}>
       {/* Mirroring the trailing width centres the title. A long title takes that space back. */}
-      {isWide ? backButton : <View style={[styles.leading, { flexBasis: trailingWidth }]}>{backButton || bell}</View>}
+      {isWide ? (
+        backButton
+      ) : (
+        <View style={[styles.leading, { maxWidth: Math.max(trailingWidth, MIN_SIDE_WIDTH) }]}>
+          {backButton || bell}
+        </View>
+      )}
       <Text
         variant={isWide ? 'pageTitle' : 'heading'}
         role="heading"
@@ -56,14 +64,14 @@ const useStyles = createStyles(({ colors, isWide, sizes }) => ({
       ? { gap: 8, minHeight: 84, paddingHorizontal: sizes.gutter, paddingTop: 28, paddingBottom: 12 }
       : { gap: 4, minHeight: 58, backgroundColor: colors.card, borderBottomWidth: 1, borderColor: colors.border }),
   },
-  leading: { flexShrink: 1000, minWidth: sizes.target + 6, paddingLeft: 6 },
+  leading: { flexGrow: 1000, minWidth: MIN_SIDE_WIDTH, paddingLeft: 6 },
   back: { marginLeft: isWide ? -10 : 0 },
   title: { flexGrow: 1, flexShrink: 1, textAlign: isWide ? 'left' : 'center' },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    minWidth: sizes.target + 6,
+    minWidth: MIN_SIDE_WIDTH,
     ...(isWide ? { gap: 12, flexWrap: 'wrap', maxWidth: '72%' } : { paddingRight: sizes.gutter }),
   },
 }));

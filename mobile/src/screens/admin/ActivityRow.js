@@ -1,16 +1,7 @@
-import { joinDetails, Row, Stack, Text } from '../../components/index.js';
+import { joinDetails, Stack, Text, TitleLine } from '../../components/index.js';
 import { useName } from '../../hooks/index.js';
 import { useFormatters } from '../../store/index.js';
 import { createStyles } from '../../theme/index.js';
-
-export function ActivityText({ entry: { title, details } }) {
-  return (
-    <Stack gap={2} flex={1}>
-      <Text variant="label">{title}</Text>
-      {details.length > 0 && <Text variant="caption">{joinDetails(...details)}</Text>}
-    </Stack>
-  );
-}
 
 export function ActivityRow({ entry }) {
   const styles = useStyles();
@@ -18,10 +9,8 @@ export function ActivityRow({ entry }) {
   const userName = useName('users', entry.userId);
   return (
     <Stack gap={2} style={styles.row}>
-      <Row align="flex-start">
-        <ActivityText entry={entry} />
-        {entry.amount !== null && <Text variant="amount">{formatMoney(entry.amount)}</Text>}
-      </Row>
+      <TitleLine title={entry.title} value={entry.amount !== null && formatMoney(entry.amount)} />
+      {entry.details.length > 0 && <Text variant="caption">{joinDetails(...entry.details)}</Text>}
       <Text variant="caption">{joinDetails(userName, formatDateTime(entry.recordedAt))}</Text>
     </Stack>
   );

@@ -1,9 +1,9 @@
 import { ACTIVITY_CATEGORIES } from '@roadtill/core';
 import { useState } from 'react';
-import { DataList, EmptyState, FilterBar, Screen } from '../../components/index.js';
+import { DataList, EmptyState, FilterBar, joinDetails, Screen, TwoLineCell } from '../../components/index.js';
 import { useNameLookup } from '../../hooks/index.js';
 import { useFormatters } from '../../store/index.js';
-import { ActivityRow, ActivityText } from './ActivityRow.js';
+import { ActivityRow } from './ActivityRow.js';
 import { listOptions } from './labels.js';
 import { useActivityQuery } from './useActivityQuery.js';
 
@@ -26,7 +26,11 @@ export function ActivityScreen() {
         columns={[
           { title: 'When', width: 200, render: ({ recordedAt }) => formatDateTime(recordedAt) },
           { title: 'Who', render: ({ userId }) => getUserName(userId) },
-          { title: 'What', flex: 3, render: (entry) => <ActivityText entry={entry} /> },
+          {
+            title: 'What',
+            flex: 3,
+            render: ({ title, details }) => <TwoLineCell isStrong title={title} caption={joinDetails(...details)} />,
+          },
           { title: 'Amount', align: 'right', isStrong: true, render: formatEntryAmount },
         ]}
         isLoading={query.isLoading}

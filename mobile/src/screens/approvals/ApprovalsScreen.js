@@ -23,7 +23,7 @@ export function ApprovalsScreen() {
     .reverse();
 
   return (
-    <Screen width="full" hasBell>
+    <Screen width="full">
       <OfflineNotice activity="Issuing a code" />
       {openRequests.length === 0 ? (
         <Card>
@@ -53,4 +53,6 @@ export function ApprovalsScreen() {
   );
 }
 
-const useStyles = createStyles(({ isWide }) => ({ card: { width: isWide ? 340 : '100%' } }));
+const useStyles = createStyles(({ isWide }) => ({
+  card: isWide ? { flexGrow: 1, flexBasis: 300, maxWidth: '50%' } : { width: '100%' },
+}));

@@ -6,6 +6,7 @@ import {
   CaseStatusPill,
   Columns,
   CustomerCard,
+  Field,
   FilterPills,
   FormScreen,
   FormTextField,
@@ -32,7 +33,9 @@ const replySchema = z
   .refine(({ note, status }) => note || status, { path: ['note'], error: 'Write a note, or choose another status.' });
 
 const FormStatusPills = bindField(({ value, currentStatus, onChange }) => (
-  <FilterPills wrap label="Status" options={STATUS_OPTIONS} value={value ?? currentStatus} onChange={onChange} />
+  <Field label="Status">
+    <FilterPills wrap label="Status" options={STATUS_OPTIONS} value={value ?? currentStatus} onChange={onChange} />
+  </Field>
 ));
 
 function LinkedDocuments({ serviceCase: { orderId, invoiceId }, records }) {
@@ -91,10 +94,10 @@ function CaseDetail({ serviceCase, records }) {
             </Row>
           </Card>
           <CaseThread serviceCase={serviceCase} />
-          <FormTextField name="note" label="Add a note" multiline />
-          <FormStatusPills name="status" currentStatus={status} />
         </>
         <>
+          <FormTextField name="note" label="Add a note" multiline />
+          <FormStatusPills name="status" currentStatus={status} />
           <Section title="Customer">
             <CustomerCard
               customer={records.get('customers', customerId)}

@@ -12,12 +12,12 @@ export function CasesScreen({ navigation }) {
   const logCaseAction = { icon: 'add', title: 'Log case', onPress: () => navigation.navigate('CaseEditor') };
 
   const columns = [
-    { title: 'Case', flex: 1.3, isStrong: true, render: ({ number }) => number },
+    { title: 'Case', width: 108, isStrong: true, render: ({ number }) => number },
     { title: 'Subject', flex: 3, render: ({ subject }) => subject },
     { title: 'Customer', flex: 2, render: ({ customerId }) => getCustomerName(customerId) },
     { title: 'Logged by', flex: 1.5, render: ({ openedBy }) => getUserName(openedBy) },
-    { title: 'Logged', render: formatDocumentTime },
-    { title: 'Status', width: 110, render: ({ status }) => <CaseStatusPill status={status} /> },
+    { title: 'Logged', width: 98, render: formatDocumentTime },
+    { title: 'Status', width: 92, render: ({ status }) => <CaseStatusPill status={status} /> },
   ];
   const renderRow = (serviceCase) => (
     <ListRow

@@ -1,6 +1,7 @@
 import { customerFieldsSchema, getLockedCustomerFields, isManager } from '@roadtill/core';
 import {
   Banner,
+  Columns,
   FieldRow,
   FormMoneyField,
   FormNumberField,
@@ -69,39 +70,54 @@ export function CustomerEditorScreen({ navigation, route }) {
     : `Up to ${formatMoney(company.newCustomerCreditLimit)}, or 0 for cash only.`;
 
   return (
-    <FormScreen form={form} title={editor.isNew ? 'New customer' : 'Edit customer'} submitTitle="Save customer">
+    <FormScreen
+      form={form}
+      title={editor.isNew ? 'New customer' : 'Edit customer'}
+      submitTitle="Save customer"
+      width="full"
+    >
       {editor.failureMessage && <Banner tone="attention" title="This didn’t sync" message={editor.failureMessage} />}
-      <FormTextField name="name" label="Name" autoCapitalize="words" autoComplete="off" />
-      <FieldRow>
-        <FormTextField name="code" label="Code" autoCapitalize="characters" autoComplete="off" autoCorrect={false} />
-        <FormTextField name="phone" label="Phone" placeholder="Optional" inputMode="tel" autoComplete="off" />
-      </FieldRow>
-      <FormTextField
-        name="address"
-        label="Address"
-        placeholder="Optional"
-        autoCapitalize="words"
-        autoComplete="off"
-        multiline
-      />
-      <FieldRow>
-        <FormMoneyField
-          name="creditLimit"
-          label="Credit limit"
-          placeholder="No limit"
-          hint={creditHint}
-          {...getLockProps('creditLimit')}
-        />
-        <FormNumberField
-          name="termsDays"
-          label="Payment terms"
-          suffix="days"
-          maxDecimals={0}
-          hint="0 is due on delivery."
-          {...getLockProps('termsDays')}
-        />
-      </FieldRow>
-      <PinField {...getLockProps('lat')} />
+      <Columns>
+        <>
+          <FormTextField name="name" label="Name" autoCapitalize="words" autoComplete="off" />
+          <FieldRow>
+            <FormTextField
+              name="code"
+              label="Code"
+              autoCapitalize="characters"
+              autoComplete="off"
+              autoCorrect={false}
+            />
+            <FormTextField name="phone" label="Phone" placeholder="Optional" inputMode="tel" autoComplete="off" />
+          </FieldRow>
+          <FormTextField
+            name="address"
+            label="Address"
+            placeholder="Optional"
+            autoCapitalize="words"
+            autoComplete="off"
+            multiline
+          />
+          <FieldRow>
+            <FormMoneyField
+              name="creditLimit"
+              label="Credit limit"
+              placeholder="No limit"
+              hint={creditHint}
+              {...getLockProps('creditLimit')}
+            />
+            <FormNumberField
+              name="termsDays"
+              label="Payment terms"
+              suffix="days"
+              maxDecimals={0}
+              hint="0 is due on delivery."
+              {...getLockProps('termsDays')}
+            />
+          </FieldRow>
+        </>
+        <PinField {...getLockProps('lat')} />
+      </Columns>
     </FormScreen>
   );
 }

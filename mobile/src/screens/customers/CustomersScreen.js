@@ -93,7 +93,6 @@ export function CustomersScreen({ navigation, route }) {
   return (
     <Screen
       scroll={false}
-      hasBell
       actions={
         <>
           {isWide && <ExportButton name="customers" params={{ state: filter.value }} />}

@@ -10,6 +10,7 @@ import { useState } from 'react';
 import {
   Banner,
   Button,
+  Columns,
   IconButton,
   ListCard,
   ListRow,
@@ -110,15 +111,21 @@ export function DayCloseForm({ storedDraft, fixOperation, onCountVan }) {
   );
 
   return (
-    <Screen footer={footer}>
+    <Screen width="full" footer={footer}>
       <DraftNotices storedDraft={storedDraft} fixOperation={fixOperation} />
       <LongPeriodNotice periodStart={period.periodStart} />
-      <TradeCard period={period} />
-      <TakingsSection period={period} />
-      <BroughtForwardSection period={period} />
-      <MoneyField isFigure label="Cash counted" hint="Leave out your float." {...bindField('countedCash')} />
-      {warehouseId && <VanCountRow lineCount={lines.length} onPress={onCountVan} onClear={clearCount} />}
-      <TextField label="Note (optional)" placeholder="Anything the office should know" {...bindField('note')} />
+      <Columns>
+        <>
+          <TradeCard period={period} />
+          <TakingsSection period={period} />
+          <BroughtForwardSection period={period} />
+        </>
+        <>
+          <MoneyField isFigure label="Cash counted" hint="Leave out your float." {...bindField('countedCash')} />
+          {warehouseId && <VanCountRow lineCount={lines.length} onPress={onCountVan} onClear={clearCount} />}
+          <TextField label="Note (optional)" placeholder="Anything the office should know" {...bindField('note')} />
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ export function VanCountStep({ storedDraft: { draft, updateDraft }, warehouses, 
   const footer = <Button title="Done" amount={formatCount(countedLines.length, 'product')} onPress={onDone} />;
 
   return (
-    <Screen title="Van count" scroll={false} footer={footer}>
+    <Screen title="Van count" scroll={false} width="form" footer={footer}>
       <StockLineList
         kind="count"
         draft={draft}

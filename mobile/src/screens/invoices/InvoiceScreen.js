@@ -74,6 +74,8 @@ function InvoiceDetail({ invoice, records }) {
           {residual > 0 && (
             <AccountCreditBanner customer={records.get('customers', customerId)} openInvoices={[invoice]} />
           )}
+        </>
+        <>
           {order && (
             <Section title="Goods" action={returnGoods && { title: 'Return goods', onPress: returnGoods }}>
               <OrderLines lines={order.lines} />
@@ -83,8 +85,6 @@ function InvoiceDetail({ invoice, records }) {
             </Section>
           )}
           {orderId && !order && <UnloadedLines />}
-        </>
-        <>
           <SettlementsSection invoice={invoice} settlements={settlements} />
           <Section title="History">
             <InvoiceTimeline invoice={invoice} settlements={settlements} records={records} />

@@ -11,7 +11,7 @@ export function MoreScreen({ navigation }) {
   const counts = useMenuCounts();
 
   return (
-    <Screen hasBell>
+    <Screen>
       <ListCard>
         <ListRow
           leading={<Avatar name={user.displayName} size={48} />}

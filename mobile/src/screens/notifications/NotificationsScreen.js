@@ -1,11 +1,13 @@
 import { compareStrings, LIMITS } from '@roadtill/core';
 import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Avatar,
   DataList,
   EmptyState,
   HeaderAction,
   ListRow,
+  Row,
   Screen,
   StatusPill,
   Text,
@@ -14,12 +16,13 @@ import { useToast } from '../../hooks/index.js';
 import { useClient, useFormatters, useRecords } from '../../store/index.js';
 import { useRecordLink } from '../review/index.js';
 
-const ICONS_BY_COLLECTION = {
-  reviewItems: 'flag',
-  otpRequests: 'shield-checkmark',
-  routes: 'map',
-  cases: 'chatbubble-ellipses',
-  dayCloses: 'moon',
+const DEFAULT_APPEARANCE = { icon: 'notifications', tone: 'info' };
+const APPEARANCES_BY_COLLECTION = {
+  reviewItems: { icon: 'flag', tone: 'attention' },
+  otpRequests: { icon: 'shield-checkmark', tone: 'attention' },
+  routes: { icon: 'map', tone: 'success' },
+  cases: { icon: 'chatbubble-ellipses', tone: 'info' },
+  dayCloses: { icon: 'moon', tone: 'info' },
 };
 
 export function NotificationsScreen() {
@@ -47,18 +50,17 @@ export function NotificationsScreen() {
     linkToRecord(targetCollection, targetId)?.();
   }
 
-  const renderRow = ({ title, body, readAt, createdAt, targetCollection }) => (
-    <ListRow
-      leading={
-        <Avatar icon={ICONS_BY_COLLECTION[targetCollection] ?? 'notifications'} tone={readAt ? 'neutral' : 'success'} />
-      }
-      title={title}
-      subtitle={body}
-      status={!readAt && <StatusPill label="New" tone="success" />}
-    >
-      <Text variant="caption">{formatDateTime(createdAt)}</Text>
-    </ListRow>
-  );
+  function renderRow({ title, body, readAt, createdAt, targetCollection }) {
+    const { icon, tone } = APPEARANCES_BY_COLLECTION[targetCollection] ?? DEFAULT_APPEARANCE;
+    return (
+      <ListRow leading={<Avatar icon={icon} tone={readAt ? 'neutral' : tone} />} title={title} subtitle={body}>
+        <Row wrap justify="space-between" style={styles.footer}>
+          <Text variant="caption">{formatDateTime(createdAt)}</Text>
+          {!readAt && <StatusPill label="New" tone="success" />}
+        </Row>
+      </ListRow>
+    );
+  }
 
   return (
     <Screen
@@ -83,3 +85,5 @@ export function NotificationsScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ footer: { marginTop: 4 } });

@@ -79,7 +79,7 @@ function OrderDetail({ order, records }) {
   const details = [
     { label: 'Sold by', value: useName('users', order.repId) },
     { label: 'From', value: useName('warehouses', order.warehouseId) },
-    order.tmpNumber && order.tmpNumber !== order.number && { label: 'Temporary number', value: order.tmpNumber },
+    order.tmpNumber && order.tmpNumber !== order.number && { label: 'Issued as', value: order.tmpNumber },
   ];
 
   return (
@@ -111,7 +111,7 @@ function OrderDetail({ order, records }) {
         </>
         <>
           {invoice && <InvoiceSection invoice={invoice} />}
-          <Section title="Progress">
+          <Section title="History">
             <OrderTimeline order={order} invoice={invoice} records={records} />
           </Section>
           <Card>

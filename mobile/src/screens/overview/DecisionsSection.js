@@ -1,8 +1,8 @@
 import { formatCount } from '@roadtill/core';
-import { Avatar, Columns, ListCard, ListRow, Section } from '../../components/index.js';
+import { Avatar, ListCard, ListRow, Row, Section } from '../../components/index.js';
 import { useScreenLink } from '../../hooks/index.js';
 import { useRecordView } from '../../store/index.js';
-import { useTheme } from '../../theme/index.js';
+import { createStyles, useTheme } from '../../theme/index.js';
 
 const DECISIONS = [
   {
@@ -42,6 +42,7 @@ const DECISIONS = [
 ];
 
 export function DecisionsSection() {
+  const styles = useStyles();
   const { isWide } = useTheme();
   const records = useRecordView();
   const linkTo = useScreenLink();
@@ -64,11 +65,13 @@ export function DecisionsSection() {
   return (
     <Section title="Needs a decision">
       {isWide && rows.length > 0 ? (
-        <Columns>
+        <Row wrap gap={12} align="stretch">
           {rows.map((row) => (
-            <ListCard key={row.key}>{row}</ListCard>
+            <ListCard key={row.key} style={styles.card}>
+              {row}
+            </ListCard>
           ))}
-        </Columns>
+        </Row>
       ) : (
         <ListCard>
           {rows.length > 0 ? rows : <ListRow icon="checkmark-circle" title="Nothing is waiting for you" />}
@@ -77,3 +80,7 @@ export function DecisionsSection() {
     </Section>
   );
 }
+
+const useStyles = createStyles(({ isExtraWide }) => ({
+  card: { flexGrow: 1, flexBasis: isExtraWide ? '20%' : '40%' },
+}));

@@ -17,7 +17,7 @@ function LastSyncBanner() {
 export function OverviewScreen() {
   const stats = useTodayStats();
   return (
-    <Screen width="full" hasBell>
+    <Screen width="full">
       <LastSyncBanner />
       <SetupChecklist />
       <StatTiles stats={stats} />

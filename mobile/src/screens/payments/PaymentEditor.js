@@ -2,6 +2,7 @@ import { findOpenInvoices, negateDecimal, subtractDecimals } from '@roadtill/cor
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import {
+  Columns,
   FilterPills,
   FormMoneyField,
   FormScreen,
@@ -76,6 +77,7 @@ export function PaymentEditor({ defaultValues, invoiceId, fixOperation, draftKey
   return (
     <FormScreen
       form={form}
+      width="full"
       title={fixOperation ? 'Fix payment' : 'Payment'}
       submitTitle={amount > 0 ? `Record ${formatMoney(amount)}` : 'Record payment'}
       isSubmitDisabled={isBlocked}
@@ -83,36 +85,42 @@ export function PaymentEditor({ defaultValues, invoiceId, fixOperation, draftKey
     >
       {geofenceNotice}
       <EditorNotice fixOperation={fixOperation} isRestored={isRestored} />
-      <PayerField
-        customer={customer}
-        isLocked={Boolean(defaultValues.customerId)}
-        onChange={() => setFields({ preset: null, manualAmounts: null })}
-      />
-      {openInvoices.length > 0 && (
-        <AccountCreditBanner
-          customer={customer}
-          openInvoices={preset?.value === 'invoice' ? preset.firstInvoices : openInvoices}
-        />
-      )}
-      <FormMoneyField name="amount" label="Amount" isFigure />
-      {presets.length > 0 && (
-        <FilterPills
-          label="Quick choices"
-          options={presets}
-          value={preset?.amount === amount ? presetValue : null}
-          onChange={selectPreset}
-        />
-      )}
-      <FormJournalField name="journalId" />
-      <FormTextField name="reference" label="Reference (optional)" placeholder="Cheque or transfer number" />
-      {customer && (
-        <SettlementPreview
-          plan={plan}
-          title={`Settles, ${manualAmounts ? 'as chosen' : ORDER_LABELS_BY_PRESET[preset?.value ?? 'all']}`}
-          onChange={allocationSheet.open}
-          onReset={() => setFields({ manualAmounts: null })}
-        />
-      )}
+      <Columns>
+        <>
+          <PayerField
+            customer={customer}
+            isLocked={Boolean(defaultValues.customerId)}
+            onChange={() => setFields({ preset: null, manualAmounts: null })}
+          />
+          {openInvoices.length > 0 && (
+            <AccountCreditBanner
+              customer={customer}
+              openInvoices={preset?.value === 'invoice' ? preset.firstInvoices : openInvoices}
+            />
+          )}
+          <FormMoneyField name="amount" label="Amount" isFigure />
+          {presets.length > 0 && (
+            <FilterPills
+              label="Quick choices"
+              options={presets}
+              value={preset?.amount === amount ? presetValue : null}
+              onChange={selectPreset}
+            />
+          )}
+          <FormJournalField name="journalId" />
+          <FormTextField name="reference" label="Reference (optional)" placeholder="Cheque or transfer number" />
+        </>
+        <>
+          {customer && (
+            <SettlementPreview
+              plan={plan}
+              title={`Settles, ${manualAmounts ? 'as chosen' : ORDER_LABELS_BY_PRESET[preset?.value ?? 'all']}`}
+              onChange={allocationSheet.open}
+              onReset={() => setFields({ manualAmounts: null })}
+            />
+          )}
+        </>
+      </Columns>
       {allocationSheet.isOpen && (
         <AllocationSheet
           amount={amount}

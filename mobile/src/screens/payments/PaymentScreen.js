@@ -53,11 +53,13 @@ function PaymentDetail({ payment, records }) {
             status={<PaymentStatusPill payment={payment} />}
             rows={rows}
           />
-          <AllocationsSection source={payment} records={records} title={isReversed ? 'Was applied to' : undefined} />
         </>
-        <Section title="History">
-          <Timeline events={events} />
-        </Section>
+        <>
+          <AllocationsSection source={payment} records={records} title={isReversed ? 'Was applied to' : undefined} />
+          <Section title="History">
+            <Timeline events={events} />
+          </Section>
+        </>
       </Columns>
     </Screen>
   );

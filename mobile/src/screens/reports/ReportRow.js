@@ -1,6 +1,6 @@
 import { listReportMeasures } from '@roadtill/core';
 import { View } from 'react-native';
-import { Row, Stat, Text } from '../../components/index.js';
+import { Stat, TitleLine } from '../../components/index.js';
 import { createStyles } from '../../theme/index.js';
 import { useReportFormatters } from './useReportFormatters.js';
 
@@ -12,12 +12,7 @@ export function ReportRow({ report, groupBy, row }) {
   const otherMeasures = listReportMeasures(report, groupBy).filter(({ key }) => key !== mainMeasure && row[key] !== 0);
   return (
     <View style={styles.row}>
-      <Row gap={12} align="flex-start">
-        <Text variant="strong" numberOfLines={2} style={styles.name}>
-          {formatRowName(row)}
-        </Text>
-        <Text variant="amount">{formatMeasure(row, { key: mainMeasure })}</Text>
-      </Row>
+      <TitleLine title={formatRowName(row)} value={formatMeasure(row, { key: mainMeasure })} />
       <View style={styles.measures}>
         {otherMeasures.map((measure) => (
           <Stat
@@ -35,7 +30,6 @@ export function ReportRow({ report, groupBy, row }) {
 
 const useStyles = createStyles(({ isWide }) => ({
   row: { gap: 6, paddingHorizontal: 16, paddingVertical: 12 },
-  name: { flex: 1 },
   measures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12, rowGap: 6 },
   measure: { minWidth: isWide ? 96 : 64 },
 }));

@@ -24,14 +24,14 @@ export function ReportsScreen({ route: { params = {} } }) {
 
   if (name === 'exports') {
     return (
-      <Screen width="full" hasBell>
+      <Screen width="full">
         {toolbar}
         <ExportsPanel from={range.from} to={range.to} />
       </Screen>
     );
   }
   return (
-    <Screen scroll={false} hasBell actions={<ExportButton name={name} params={query} />}>
+    <Screen scroll={false} actions={<ExportButton name={name} params={query} />}>
       <ReportList name={name} query={query} toolbar={toolbar} />
     </Screen>
   );

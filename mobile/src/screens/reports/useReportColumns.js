@@ -1,6 +1,6 @@
 import { GROUPING_LABELS, listReportMeasures } from '@roadtill/core';
 import { useWindowDimensions } from 'react-native';
-import { ProgressBar, Stack, Text } from '../../components/index.js';
+import { ProgressBar, Stack, TwoLineCell } from '../../components/index.js';
 import { useReportFormatters } from './useReportFormatters.js';
 
 const CHARACTER_WIDTH = 9.5;
@@ -29,21 +29,14 @@ export function useReportColumns(report, groupBy, rows) {
       width: Math.max(MIN_FIGURE_WIDTH, Math.max(...lengths) * CHARACTER_WIDTH) * fontScale,
       align: 'right',
       isStrong: key === mainMeasure,
-      render: (row) => (row[key] === 0 && key !== mainMeasure ? '–' : formatMeasure(row, measure)),
+      render: (row) => (row[key] === 0 && key !== mainMeasure ? '—' : formatMeasure(row, measure)),
     };
   });
   const spareWidth = figureColumns.reduce((rest, { width }) => rest - width - CELL_GAP, windowWidth - RESERVED_WIDTH);
   if (spareWidth < 0) return undefined;
 
   const [, largestValue] = findRange(rows, mainMeasure);
-  const renderName = (row) => (
-    <Stack gap={0} flex={1}>
-      <Text variant="label" numberOfLines={2}>
-        {formatRowName(row)}
-      </Text>
-      {row.code ? <Text variant="caption">{row.code}</Text> : null}
-    </Stack>
-  );
+  const renderName = (row) => <TwoLineCell isStrong title={formatRowName(row)} caption={row.code} />;
   const renderBar = (row) => (
     <Stack flex={1}>
       <ProgressBar label={`${formatRowName(row)}, against the largest`} value={row[mainMeasure] / largestValue} />

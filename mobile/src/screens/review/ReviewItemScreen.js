@@ -1,7 +1,9 @@
 import { isManager } from '@roadtill/core';
 import {
+  Banner,
   Button,
   Card,
+  Columns,
   CustomerCard,
   joinDetails,
   Row,
@@ -10,7 +12,7 @@ import {
   Text,
   Timeline,
 } from '../../components/index.js';
-import { useNameLookup } from '../../hooks/index.js';
+import { useName, useNameLookup } from '../../hooks/index.js';
 import { PinPreview } from '../../maps/index.js';
 import { useDocument, useFormatters, useRecord, useUser } from '../../store/index.js';
 import { UnloadedDocumentScreen } from '../documents/UnloadedDocumentScreen.js';
@@ -50,28 +52,39 @@ function ReviewItemDetail({ item }) {
   const user = useUser();
   const linkToRecord = useRecordLink();
   const { formatMoney } = useFormatters();
+  const senderName = useName('users', item.userId);
   const customer = useRecord('customers', item.customerId);
   const document = useRecord(item.documentCollection, item.documentId);
   const hasDocument = item.documentCollection !== 'customers' && (item.kind === 'flagged' || Boolean(document));
   const openDocument = hasDocument && linkToRecord(item.documentCollection, item.documentId);
 
   return (
-    <Screen footer={item.state === 'open' && isManager(user) && <ReviewActions item={item} />}>
-      <Card>
-        <Row wrap justify="space-between">
-          <Text variant="heading">{describeReviewItem(item)}</Text>
-          {item.amount !== null && <Text variant="total">{formatMoney(item.amount)}</Text>}
-        </Row>
-        <ReviewPills item={item} />
-        <Text>{item.message}</Text>
-        {openDocument && <Button kind="secondary" size="small" title="Open the document" onPress={openDocument} />}
-      </Card>
-      {customer && <CustomerCard customer={customer} onPress={linkToRecord('customers', customer.id)} />}
-      {item.position && <PinPreview point={item.position} />}
-      <FailedContent item={item} />
-      <Section title="History">
-        <ReviewTimeline item={item} />
-      </Section>
+    <Screen width="full" footer={item.state === 'open' && isManager(user) && <ReviewActions item={item} />}>
+      <Columns>
+        <>
+          <Card>
+            <Row wrap justify="space-between">
+              <Text variant="heading">{describeReviewItem(item)}</Text>
+              {item.amount !== null && <Text variant="total">{formatMoney(item.amount)}</Text>}
+            </Row>
+            <ReviewPills item={item} />
+            {item.kind === 'failed' && item.userId !== user.id ? (
+              <Banner tone="neutral" icon="phone-portrait" title={`${senderName} was told`} message={item.message} />
+            ) : (
+              <Text>{item.message}</Text>
+            )}
+            {openDocument && <Button kind="secondary" size="small" title="Open the document" onPress={openDocument} />}
+          </Card>
+          {customer && <CustomerCard customer={customer} onPress={linkToRecord('customers', customer.id)} />}
+        </>
+        <>
+          {item.position && <PinPreview point={item.position} />}
+          <FailedContent item={item} />
+          <Section title="History">
+            <ReviewTimeline item={item} />
+          </Section>
+        </>
+      </Columns>
     </Screen>
   );
 }

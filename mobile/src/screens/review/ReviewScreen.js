@@ -1,15 +1,17 @@
 import { compareStrings, formatCount, LIMITS } from '@roadtill/core';
 import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   DataList,
   EmptyState,
   FilterBar,
   HeaderAction,
   joinDetails,
-  ListRow,
   Screen,
   Stack,
   Text,
+  TitleLine,
+  TwoLineCell,
 } from '../../components/index.js';
 import { useDialogs, useNameLookup } from '../../hooks/index.js';
 import { useClient, useFormatters, useRecords } from '../../store/index.js';
@@ -55,29 +57,37 @@ export function ReviewScreen({ navigation }) {
   }
 
   const renderCause = (item) => (
-    <Stack gap={4}>
-      <Text variant="caption" numberOfLines={2}>
+    <Stack gap={4} style={styles.cause}>
+      <ReviewPills item={item} />
+      <Text variant="caption" numberOfLines={3}>
         {item.message}
       </Text>
-      <ReviewPills item={item} />
     </Stack>
   );
+  const getTitle = (item) => (item.customerId ? getCustomerName(item.customerId) : describeReviewItem(item));
+  const getCaption = (item) => item.customerId && describeReviewItem(item);
   const columns = [
-    { title: 'Item', flex: 2, isStrong: true, render: describeReviewItem },
-    { title: 'Customer', flex: 2, render: ({ customerId }) => getCustomerName(customerId) },
+    {
+      title: 'Item',
+      flex: 2.2,
+      render: (item) => <TwoLineCell isStrong title={getTitle(item)} caption={getCaption(item)} />,
+    },
     { title: 'Cause', flex: 3.5, render: renderCause },
-    { title: 'From', flex: 1.5, render: ({ userId }) => getUserName(userId) },
-    { title: 'Arrived', flex: 2, render: ({ createdAt }) => formatDateTime(createdAt) },
-    { title: 'Amount', flex: 1.2, align: 'right', isStrong: true, render: formatItemAmount },
+    {
+      title: 'From',
+      flex: 2,
+      render: ({ userId, createdAt }) => (
+        <TwoLineCell title={getUserName(userId)} caption={formatDateTime(createdAt)} />
+      ),
+    },
+    { title: 'Amount', flex: 1.5, align: 'right', isStrong: true, render: formatItemAmount },
   ];
   const renderRow = (item) => (
-    <ListRow
-      title={describeReviewItem(item)}
-      subtitle={joinDetails(getCustomerName(item.customerId), getUserName(item.userId))}
-      value={formatItemAmount(item)}
-    >
+    <Stack gap={0} style={styles.row}>
+      <TitleLine title={getTitle(item)} value={formatItemAmount(item)} />
+      <Text variant="caption">{joinDetails(getCaption(item), getUserName(item.userId))}</Text>
       {renderCause(item)}
-    </ListRow>
+    </Stack>
   );
 
   return (
@@ -107,3 +117,8 @@ export function ReviewScreen({ navigation }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: 16, paddingTop: 12, paddingBottom: 4 },
+  cause: { flexShrink: 1, paddingVertical: 8 },
+});

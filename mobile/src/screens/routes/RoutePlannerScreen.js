@@ -104,6 +104,7 @@ function RoutePlanner({ navigation, reps, rep }) {
               label="Rep"
               isLabelHidden
               icon="person"
+              hasChevron={false}
               options={repOptions}
               value={rep.id}
               onChange={(repId) => navigation.setParams({ repId })}

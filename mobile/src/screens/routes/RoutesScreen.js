@@ -73,11 +73,7 @@ export function RoutesScreen() {
     repId: reps.find(({ id }) => !findRoute(id, selectedDate))?.id,
   });
   return (
-    <Screen
-      width="full"
-      hasBell
-      actions={<HeaderAction kind="primary" icon="add" title="Plan route" onPress={planRoute} />}
-    >
+    <Screen width="full" actions={<HeaderAction kind="primary" icon="add" title="Plan route" onPress={planRoute} />}>
       <Columns>
         <DateStepper
           unit="week"

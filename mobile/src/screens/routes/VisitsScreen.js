@@ -1,25 +1,10 @@
 import { VISIT_LIST } from '@roadtill/core';
-import { joinDetails, ListRow, Stack, Text } from '../../components/index.js';
+import { joinDetails, ListRow, TwoLineCell } from '../../components/index.js';
 import { useNameLookup } from '../../hooks/index.js';
 import { DocumentListScreen } from '../../lists/index.js';
 import { useFormatters, useToday } from '../../store/index.js';
 import { formatVisitLength, PinDistance, VisitDetails } from './visit/VisitDetails.js';
 import { VisitStatusPill } from './visit/VisitStatusPill.js';
-
-function TwoLineCell({ title, caption, variant = 'small' }) {
-  return (
-    <Stack gap={0} flex={1}>
-      <Text variant={variant} numberOfLines={1}>
-        {title}
-      </Text>
-      {caption ? (
-        <Text variant="caption" numberOfLines={2}>
-          {caption}
-        </Text>
-      ) : null}
-    </Stack>
-  );
-}
 
 export function VisitsScreen({ navigation }) {
   const today = useToday();
@@ -35,7 +20,7 @@ export function VisitsScreen({ navigation }) {
       flex: 2.2,
       render: ({ customerId, isUnplanned, note }) => (
         <TwoLineCell
-          variant="label"
+          isStrong
           title={getCustomerName(customerId)}
           caption={joinDetails(isUnplanned && 'Unplanned', note)}
         />
@@ -50,8 +35,8 @@ export function VisitsScreen({ navigation }) {
     { title: 'Length', flex: 0.8, render: formatVisitLength },
     { title: 'From pin', flex: 0.8, render: (visit) => <PinDistance visit={visit} variant="small" /> },
     { title: 'Outcome', width: 108, render: (visit) => <VisitStatusPill visit={visit} /> },
-    { title: 'Collected', align: 'right', render: ({ collectedTotal }) => formatTotal(collectedTotal) },
-    { title: 'Sales', align: 'right', isStrong: true, render: ({ salesTotal }) => formatTotal(salesTotal) },
+    { title: 'Collected', align: 'right', render: ({ collectedTotal }) => formatTotal(collectedTotal) ?? '—' },
+    { title: 'Sales', align: 'right', isStrong: true, render: ({ salesTotal }) => formatTotal(salesTotal) ?? '—' },
   ];
 
   const renderRow = (visit) => (

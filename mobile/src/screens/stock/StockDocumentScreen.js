@@ -58,7 +58,7 @@ function StockDocumentDetail({ documentId }) {
 
   const count = document.kind === 'count' ? splitCountLines(document.lines) : undefined;
   return (
-    <Screen title={document.number} scroll={false}>
+    <Screen title={document.number} scroll={false} width="form">
       <DataList
         data={count ? [...count.differingLines, ...count.matchingLines] : document.lines}
         keyExtractor={(line, index) => `${getStockLineKey(line)}:${index}`}

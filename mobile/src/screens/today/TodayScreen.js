@@ -39,7 +39,7 @@ export function TodayScreen() {
   );
 
   return (
-    <Screen width="full" hasBell>
+    <Screen width="full">
       <Columns>
         <>
           <UnfinishedOrderBanner />

@@ -1,4 +1,4 @@
-import { Button, ButtonRow, MissingRecordScreen, Screen } from '../../../components/index.js';
+import { Button, ButtonRow, Columns, MissingRecordScreen, Screen } from '../../../components/index.js';
 import { useDialogs, useToast } from '../../../hooks/index.js';
 import { useClient, useRecord, useSyncStatus, useUser } from '../../../store/index.js';
 import { Assignments, UserCard } from '../../account/index.js';
@@ -45,11 +45,17 @@ export function UserScreen({ navigation, route }) {
   );
 
   return (
-    <Screen footer={footer}>
-      <UserCard user={user} />
-      <Assignments user={user} />
-      {isOtherUser && user.active && <SignInSection user={user} />}
-      {user.active && <DevicesSection user={user} />}
+    <Screen width="full" footer={footer}>
+      <Columns>
+        <>
+          <UserCard user={user} />
+          <Assignments user={user} />
+        </>
+        <>
+          {isOtherUser && user.active && <SignInSection user={user} />}
+          {user.active && <DevicesSection user={user} />}
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -34,7 +34,8 @@ export function DayStrip({ dates, value, onChange }) {
 }
 
 const useStyles = createStyles(({ colors, isNarrow, radii }) => ({
-  strip: { flexDirection: 'row', gap: isNarrow ? 2 : 4 },
+  // Seven 44 px targets fit in 320 px only without gaps, and by reaching into the gutters.
+  strip: { flexDirection: 'row', ...(isNarrow ? { marginHorizontal: -10 } : { gap: 3 }) },
   day: {
     flex: 1,
     minHeight: 52,
@@ -42,8 +43,8 @@ const useStyles = createStyles(({ colors, isNarrow, radii }) => ({
     justifyContent: 'center',
     borderWidth: 1,
     borderRadius: radii.control,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
+    borderColor: isNarrow ? 'transparent' : colors.border,
+    backgroundColor: isNarrow ? undefined : colors.card,
   },
   today: { borderColor: colors.accent },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },

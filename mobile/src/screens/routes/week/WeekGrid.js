@@ -22,15 +22,17 @@ function DayCell({ rep, date, today, route, onPress }) {
   const dayLabel = `${rep.displayName}, ${formatWeekdayDate(date)}`;
   if (!onPress) {
     return (
-      <View style={styles.cell}>
+      <View style={[styles.target, styles.idleDay]}>
         <Text variant="caption">–</Text>
       </View>
     );
   }
   if (!route) {
     return (
-      <Touchable aria-label={`${dayLabel}: plan a route`} onPress={onPress} style={[styles.cell, styles.emptyCell]}>
-        <Icon name="add" size={18} tone="accent" />
+      <Touchable aria-label={`${dayLabel}: plan a route`} onPress={onPress} style={styles.target}>
+        <View style={[styles.cell, styles.emptyCell]}>
+          <Icon name="add" size={18} tone="accent" />
+        </View>
       </Touchable>
     );
   }
@@ -39,11 +41,13 @@ function DayCell({ rep, date, today, route, onPress }) {
     <Touchable
       aria-label={`${dayLabel}, ${date > today ? 'planned' : 'visited'}: ${text}`}
       onPress={onPress}
-      style={[styles.cell, { backgroundColor: colors.tones[tone].background }]}
+      style={styles.target}
     >
-      <Text variant={isWide ? 'captionStrong' : 'badge'} tone={tone} align="center" maxFontSizeMultiplier={1.1}>
-        {text}
-      </Text>
+      <View style={[styles.cell, { backgroundColor: colors.tones[tone].background }]}>
+        <Text variant={isWide ? 'captionStrong' : 'badge'} tone={tone} align="center" maxFontSizeMultiplier={1.1}>
+          {text}
+        </Text>
+      </View>
     </Touchable>
   );
 }
@@ -54,7 +58,7 @@ export function WeekGrid({ reps, dates, findRoute, getDayLink }) {
   const { isWide } = useTheme();
   const today = useToday();
   return (
-    <ListCard>
+    <ListCard style={styles.card}>
       <View aria-hidden style={styles.row}>
         {isWide && <View style={styles.name} />}
         <View style={styles.days}>
@@ -96,15 +100,18 @@ export function WeekGrid({ reps, dates, findRoute, getDayLink }) {
   );
 }
 
-const useStyles = createStyles(({ colors, isWide, sizes }) => ({
+const useStyles = createStyles(({ colors, isNarrow, isWide, sizes }) => ({
+  // Seven 44 px targets fit in 320 px only if the card runs from edge to edge.
+  card: isNarrow ? { marginHorizontal: -sizes.gutter, borderRadius: 0, borderLeftWidth: 0, borderRightWidth: 0 } : {},
   row: isWide
     ? { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 20, paddingVertical: 10 }
-    : { gap: 6, paddingHorizontal: 12, paddingVertical: 10 },
-  name: isWide ? { width: '18%' } : {},
-  days: { flexDirection: 'row', flex: isWide ? 1 : undefined, gap: isWide ? 8 : 3 },
+    : { gap: 6, paddingHorizontal: isNarrow ? 6 : 9, paddingVertical: 10 },
+  name: isWide ? { width: '18%' } : { paddingHorizontal: isNarrow ? 10 : 7 },
+  days: { flexDirection: 'row', flex: isWide ? 1 : undefined },
   heading: { flex: 1 },
+  target: { flex: 1, paddingHorizontal: isWide ? 4 : 1.5 },
+  idleDay: { minHeight: sizes.target, alignItems: 'center', justifyContent: 'center' },
   cell: {
-    flex: 1,
     minHeight: sizes.target,
     alignItems: 'center',
     justifyContent: 'center',

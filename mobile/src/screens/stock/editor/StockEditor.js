@@ -84,6 +84,7 @@ export function StockEditor({ kind, storedDraft, fixOperation }) {
     <Screen
       title={title}
       scroll={false}
+      width="form"
       footer={<Button title={reviewTitle} disabled={lines.length === 0} onPress={openReview} />}
     >
       <StockLineList
