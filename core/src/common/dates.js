@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { parseISO } from 'date-fns/parseISO';
+import { resolveTimeZone } from './timeZones.js';
 
 // A "date" is a YYYY-MM-DD string. A "time" is a UTC ISO 8601 string with milliseconds. Both sort as text.
 
@@ -12,7 +13,7 @@ let lastConversion = {};
 
 function getZoneFormatter(timeZone) {
   if (!formattersByZone.has(timeZone)) {
-    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    const options = { timeZone: resolveTimeZone(timeZone), year: 'numeric', month: '2-digit', day: '2-digit' };
     formattersByZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
   }
   return formattersByZone.get(timeZone);
@@ -27,17 +28,6 @@ export function getDateInZone(time, timeZone) {
     lastConversion = { second, timeZone, date: `${year.padStart(4, '0')}-${month}-${day}` };
   }
   return lastConversion.date;
-}
-
-export function isValidTimeZone(timeZone) {
-  // Offsets such as "+03:00" are excluded: PostgreSQL reads their sign the opposite way.
-  if (!/^[a-z]/i.test(timeZone)) return false;
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
 }
 
 /** Converts a date string to a Date at local midnight, as date pickers and date-fns expect. */

@@ -1,11 +1,13 @@
+import { isolateRightToLeft } from './bidi.js';
 import { getCurrencyDecimals } from './currency.js';
 import { PRICE_DECIMALS, QUANTITY_DECIMALS } from './limits.js';
+import { resolveTimeZone } from './timeZones.js';
 
 const METERS_PER_KILOMETER = 1000;
 
 function createLazyFormat(Format, locale, options) {
   let formatter;
-  return (value) => (formatter ??= new Format(locale, options)).format(value);
+  return (value) => isolateRightToLeft((formatter ??= new Format(locale, options)).format(value));
 }
 
 /** Builds the display formatters for a company. An undefined `locale` means the device's own. */
@@ -18,7 +20,7 @@ export function createFormatters({ currency, timeZone }, locale) {
 
   const createNumberFormat = (options) => createLazyFormat(Intl.NumberFormat, locale, options);
   const createTimeFormat = (options) => {
-    const format = createLazyFormat(Intl.DateTimeFormat, locale, { timeZone, ...options });
+    const format = createLazyFormat(Intl.DateTimeFormat, locale, { timeZone: resolveTimeZone(timeZone), ...options });
     return (time) => format(new Date(time));
   };
   // `new Date('YYYY-MM-DD')` is midnight UTC, so dates are formatted in UTC.

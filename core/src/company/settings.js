@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { getCurrencyDecimals } from '../common/currency.js';
-import { isValidTimeZone } from '../common/dates.js';
+import { isValidTimeZone } from '../common/timeZones.js';
 import { OTP_ACTION_LABELS } from '../common/labels.js';
 import { mergeChanges } from '../common/mergeChanges.js';
 import { RuleError } from '../common/RuleError.js';
