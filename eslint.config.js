@@ -3,6 +3,7 @@ import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { phoneRules } from './eslint.phoneRules.js';
 
 const TEST_FILES = ['**/*.test.js', '**/test/**'];
 
@@ -72,6 +73,7 @@ export default [
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
   { files: ['mobile/**'], languageOptions: { globals: PHONE_GLOBALS } },
+  { files: ['core/src/**', 'mobile/src/**'], ignores: TEST_FILES, rules: phoneRules },
   {
     files: ['portal/**', 'dev/**', 'test/**', 'bench/**'],
     languageOptions: { globals: { ...globals.browser, process: 'readonly' } },
