@@ -117,7 +117,7 @@ const useStyles = createStyles(() => ({
     flexWrap: 'wrap-reverse',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: 8,
+    gap: 6,
     marginTop: 4,
   },
   value: { alignItems: 'flex-end' },

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { formatCount } from '@roadtill/core';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Banner, Button, Screen } from '../../../components/index.js';
 import { useDialogs, useToast } from '../../../hooks/index.js';
 import { useGeofence } from '../../../location/index.js';
@@ -101,11 +101,8 @@ export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
 
   if (isWide) {
     return (
-      <Screen title={title} scroll={false} footer={reviewFooter}>
-        <View style={styles.panes}>
-          <ProductList editor={editor} />
-          <OrderReview editor={editor} notices={notices} />
-        </View>
+      <Screen title={title} scroll={false} leadingPane={<ProductList editor={editor} />} footer={reviewFooter}>
+        <OrderReview editor={editor} notices={notices} />
       </Screen>
     );
   }
@@ -130,7 +127,3 @@ export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: { flex: 1, flexDirection: 'row' },
-});
