@@ -6,7 +6,7 @@ import { addListedRecords, ENDPOINT_ROWS } from '../support/api/endpointRows.js'
 import { startScenarioServer } from '../support/api/startScenarioServer.js';
 import { sampleMutations, SCALE, SEED } from './mutations.js';
 
-// A valid request to these hashes a password or starts a worker thread.
+// A valid request to these hashes a password or starts a process.
 const SLOW_ROUTE_PATTERN = /password|sign-in|\/read$/;
 
 const server = await startScenarioServer();
