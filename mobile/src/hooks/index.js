@@ -5,6 +5,8 @@ export { useCurrentVisit } from './useCurrentVisit.js';
 export { useDebouncedValue } from './useDebouncedValue.js';
 export { DialogsContext, useDialogs } from './useDialogs.js';
 export { useDisclosure } from './useDisclosure.js';
+export { useIsInvoiceQueued } from './useIsInvoiceQueued.js';
+export { useHardwareBack } from './useHardwareBack.js';
 export { useLeaveGuard } from './useLeaveGuard.js';
 export { useName, useNameLookup } from './useNames.js';
 export { useNewId } from './useNewId.js';

@@ -5,6 +5,7 @@ import {
   isInvoiceOverdue,
   ORDER_STATE_LABELS,
 } from '@roadtill/core';
+import { useIsInvoiceQueued } from '../../hooks/index.js';
 import { useDocumentSyncState, useToday } from '../../store/index.js';
 import { StatusPill } from '../base/StatusPill.js';
 
@@ -17,8 +18,10 @@ export function CaseStatusPill({ status }) {
   return <StatusPill label={CASE_STATUS_LABELS[status]} tone={CASE_TONES[status]} />;
 }
 
+/** Reads "Confirmed" until the server has numbered the order's invoice. */
 export function OrderStatusPill({ order }) {
-  return <StatusPill label={ORDER_STATE_LABELS[order.state]} tone={ORDER_TONES[order.state]} />;
+  const state = useIsInvoiceQueued(order) ? 'confirmed' : order.state;
+  return <StatusPill label={ORDER_STATE_LABELS[state]} tone={ORDER_TONES[state]} />;
 }
 
 /** Reads "Overdue" past the due date. Given only `{ state }`, it shows that state. */

@@ -11,18 +11,18 @@ import {
   KeyValueList,
   ListCard,
   ListRow,
+  OrderStatusPill,
   Row,
   Screen,
   Section,
 } from '../../components/index.js';
-import { useName, useScreenLink } from '../../hooks/index.js';
+import { useIsInvoiceQueued, useName, useScreenLink } from '../../hooks/index.js';
 import { useDocument, useDocumentSyncState, useFormatters } from '../../store/index.js';
 import { UnloadedDocumentScreen } from '../documents/UnloadedDocumentScreen.js';
 import { describeTotals } from './describeTotals.js';
 import { OrderLines } from './detail/OrderLines.js';
 import { OrderTimeline } from './detail/OrderTimeline.js';
 import { useOrderActions } from './detail/useOrderActions.js';
-import { OrderProgressPill, useIsInvoiceQueued } from './OrderProgressPill.js';
 
 function SyncBanner({ order, isInvoiceQueued }) {
   const syncState = useDocumentSyncState('orders', order.id);
@@ -95,7 +95,7 @@ function OrderDetail({ order, records }) {
           <CustomerCard
             customer={records.get('customers', order.customerId)}
             subtitle={formatters.formatDate(order.date)}
-            status={<OrderProgressPill order={order} />}
+            status={<OrderStatusPill order={order} />}
             onPress={linkTo('Customer', { customerId: order.customerId })}
           />
           {order.flags.length > 0 && (

@@ -1,10 +1,17 @@
 import { ORDER_LIST } from '@roadtill/core';
-import { FlagPills, HeaderAction, joinDetails, ListRow, Row, SyncStatePill } from '../../components/index.js';
+import {
+  FlagPills,
+  HeaderAction,
+  joinDetails,
+  ListRow,
+  OrderStatusPill,
+  Row,
+  SyncStatePill,
+} from '../../components/index.js';
 import { useNameLookup, useScreenLink } from '../../hooks/index.js';
 import { DocumentListScreen, useDocumentTimeFormatter, useTodayStats } from '../../lists/index.js';
 import { useFormatters } from '../../store/index.js';
 import { useTheme } from '../../theme/index.js';
-import { OrderProgressPill } from './OrderProgressPill.js';
 
 function OrderPills({ order, children }) {
   return (
@@ -35,7 +42,7 @@ export function OrdersScreen({ navigation }) {
       flex: 2,
       render: (order) => (
         <OrderPills order={order}>
-          <OrderProgressPill order={order} />
+          <OrderStatusPill order={order} />
         </OrderPills>
       ),
     },
@@ -45,7 +52,7 @@ export function OrdersScreen({ navigation }) {
     <ListRow
       title={getCustomerName(order.customerId)}
       subtitle={joinDetails(order.number, formatDocumentTime(order))}
-      status={<OrderProgressPill order={order} />}
+      status={<OrderStatusPill order={order} />}
       value={formatMoney(order.total)}
     >
       <OrderPills order={order} />
