@@ -30,6 +30,7 @@ export { MissingRecordScreen } from './domain/MissingRecordScreen.js';
 export { ProductField, ProductPicker } from './domain/ProductPicker.js';
 export { RecordPicker } from './domain/RecordPicker.js';
 export { CaseStatusPill, FlagPills, InvoiceStatusPill, OrderStatusPill, SyncStatePill } from './domain/statusPills.js';
+export { useCustomerOptions } from './domain/useCustomerOptions.js';
 
 export { Banner } from './feedback/Banner.js';
 export { EmptyState } from './feedback/EmptyState.js';

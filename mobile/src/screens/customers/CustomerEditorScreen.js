@@ -37,12 +37,13 @@ function useBlankCustomer() {
   });
 }
 
+/** Params: `customerId`, or `fixOperationId`, or `returnTo: "OrderEditor"` to go on to the new customer's order. */
 export function CustomerEditorScreen({ navigation, route }) {
   const toast = useToast();
   const user = useUser();
   const company = useCompany();
   const { formatMoney } = useFormatters();
-  const { customerId, fixOperationId } = route.params ?? {};
+  const { customerId, fixOperationId, returnTo } = route.params ?? {};
   const editor = useRecordEditor({
     collection: 'customers',
     type: 'customer.save',
@@ -58,6 +59,7 @@ export function CustomerEditorScreen({ navigation, route }) {
       await editor.save(values);
       toast.showSuccess('Customer saved');
       if (customerId || fixOperationId) navigation.goBack();
+      else if (returnTo === 'OrderEditor') navigation.popTo(returnTo, { customerId: editor.id });
       else navigation.replace('Customer', { customerId: editor.id });
     },
   });

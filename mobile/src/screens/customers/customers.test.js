@@ -43,3 +43,13 @@ test('credit on account is applied to an open invoice', async () => {
   expect(company.records.list('invoices')).toMatchObject([{ state: 'partial', residual: 60 }]);
   expect(screen.queryByText(/credit on account/)).toBeNull();
 });
+
+test('a customer added while starting an order becomes that order’s customer', async () => {
+  await renderApp({ server: new MemoryServer(), screenName: 'OrderEditor' });
+
+  await pressButton('New customer');
+  await fillField('Name', 'Quay Kiosk');
+  await pressButton('Save customer');
+
+  expect(await screen.findByRole('heading', { name: 'Add products' })).toBeOnTheScreen();
+});

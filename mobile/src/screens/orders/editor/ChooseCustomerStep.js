@@ -1,23 +1,19 @@
 import { searchCustomers } from '@roadtill/core';
 import {
-  Avatar,
   DataList,
   EmptyState,
   FilterBar,
   HeaderAction,
-  joinDetails,
   ListRow,
   Screen,
+  useCustomerOptions,
 } from '../../../components/index.js';
-import { useScreenLink, useSearch, useSortedRecords } from '../../../hooks/index.js';
-
-const renderRow = ({ name, code, address }) => (
-  <ListRow leading={<Avatar name={name} />} title={name} subtitle={joinDetails(code, address)} hasChevron />
-);
+import { useScreenLink, useSearch } from '../../../hooks/index.js';
 
 export function ChooseCustomerStep({ onSelect }) {
-  const addCustomer = useScreenLink()('CustomerEditor');
-  const { query, setQuery, results } = useSearch(useSortedRecords('customers'), searchCustomers);
+  const addCustomer = useScreenLink()('CustomerEditor', { returnTo: 'OrderEditor' });
+  const { customers, describeCustomer } = useCustomerOptions();
+  const { query, setQuery, results } = useSearch(customers, searchCustomers);
   const action = addCustomer && { title: 'Add customer', icon: 'add', onPress: addCustomer };
   return (
     <Screen
@@ -29,7 +25,7 @@ export function ChooseCustomerStep({ onSelect }) {
       <DataList
         data={results}
         filterKey={query}
-        renderRow={renderRow}
+        renderRow={(customer) => <ListRow {...describeCustomer(customer)} />}
         onRowPress={onSelect}
         toolbar={<FilterBar search={{ value: query, onChange: setQuery, placeholder: 'Name, code or phone' }} />}
         empty={
