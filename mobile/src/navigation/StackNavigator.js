@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/index.js';
 import { useAllowedScreens } from '../hooks/index.js';
+import { ScreenSubscription } from '../store/index.js';
 import { useTheme } from '../theme/index.js';
 import { TABS_ROUTE } from './linking.js';
 import { Sidebar } from './Sidebar.js';
@@ -11,7 +12,11 @@ import { TabNavigator } from './TabNavigator.js';
 const Stack = createNativeStackNavigator();
 
 function renderScreenLayout({ navigation, children }) {
-  return <ErrorBoundary onBack={() => navigation.canGoBack() && navigation.goBack()}>{children}</ErrorBoundary>;
+  return (
+    <ErrorBoundary onBack={() => navigation.canGoBack() && navigation.goBack()}>
+      <ScreenSubscription navigation={navigation}>{children}</ScreenSubscription>
+    </ErrorBoundary>
+  );
 }
 
 /**

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { ErrorBoundary } from '../components/index.js';
 import { useAllowedScreens } from '../hooks/index.js';
+import { ScreenSubscription } from '../store/index.js';
 import { useTheme } from '../theme/index.js';
 import { listTabNames } from './menu.js';
 import { TabBar } from './TabBar.js';
@@ -12,11 +13,13 @@ import { useMenu } from './useMenu.js';
 const Tabs = createBottomTabNavigator();
 
 /** A phone detaches an unselected tab. In a browser it has to be hidden, or the Tab key would still reach it. */
-function TabScene({ routeKey, children }) {
+function TabScene({ routeKey, navigation, children }) {
   const isSelected = useNavigationState((state) => state.routes[state.index].key === routeKey);
   return (
     <View style={isSelected || Platform.OS !== 'web' ? styles.visible : styles.hidden}>
-      <ErrorBoundary>{children}</ErrorBoundary>
+      <ErrorBoundary>
+        <ScreenSubscription navigation={navigation}>{children}</ScreenSubscription>
+      </ErrorBoundary>
     </View>
   );
 }
@@ -35,7 +38,11 @@ export function TabNavigator() {
       tabBar={(props) => (isWide ? null : <TabBar {...props} />)}
       screenOptions={{ headerShown: false }}
       screenListeners={({ route }) => ({ focus: () => setSelectedName(route.name) })}
-      screenLayout={({ route, children }) => <TabScene routeKey={route.key}>{children}</TabScene>}
+      screenLayout={({ route, navigation, children }) => (
+        <TabScene routeKey={route.key} navigation={navigation}>
+          {children}
+        </TabScene>
+      )}
     >
       {screens.map(({ name, component, title }) => (
         <Tabs.Screen key={name} name={name} component={component} options={{ title }} />

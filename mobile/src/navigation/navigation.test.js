@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { MemoryServer } from '../../../test/support/MemoryServer.js';
+import { pressButton } from '../../test/interactions.js';
 import { renderApp } from '../../test/renderApp.js';
 import { createAddressCodec } from './linking.js';
 import { SCREENS } from './screens.js';
@@ -53,4 +54,28 @@ test('a CSR starts on Cases', async () => {
   await renderApp({ server, userId: managerId });
 
   expect(screen.getByRole('tab', { name: 'Cases' })).toBeSelected();
+});
+
+async function renameCustomerUnderTopScreen(name) {
+  const server = new MemoryServer();
+  const { company } = server;
+  const { client } = await renderApp({ server, screenName: 'Customer', params: { customerId: company.customerId } });
+  company.submit(company.managerId, 'customer.save', { id: company.customerId, name });
+  await act(() => client.syncNow());
+}
+
+test('a covered screen does not render a change', async () => {
+  await renameCustomerUnderTopScreen('Quay Deli');
+
+  const visibleCount = screen.getAllByText('Quay Deli').length;
+  expect(screen.getAllByText('Quay Deli', { includeHiddenElements: true })).toHaveLength(visibleCount);
+});
+
+test('a covered screen shows a change once it is uncovered', async () => {
+  await renameCustomerUnderTopScreen('Quay Deli');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Customers' })).toBeOnTheScreen();
+  expect(screen.getByText('Quay Deli')).toBeOnTheScreen();
 });

@@ -1,7 +1,9 @@
-import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 
 export const ClientContext = createContext(null);
+
+/** Replaces the store's `subscribe` for the components below it. */
+export const SubscribeContext = createContext(null);
 
 export function useClient() {
   return useContext(ClientContext);
@@ -9,5 +11,7 @@ export function useClient() {
 
 /** Subscribes to a part of the client's state. `selector` must return a stable reference. */
 export function useClientState(selector) {
-  return useStore(useClient().store, selector);
+  const { store } = useClient();
+  const subscribe = useContext(SubscribeContext) ?? store.subscribe;
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
 }
