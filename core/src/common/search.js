@@ -2,14 +2,17 @@ import { normalizeDigits } from './text.js';
 
 // Letters that Unicode does not decompose into a base letter and an accent.
 const BASE_LETTERS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i', ς: 'σ' };
+const PRINTABLE_ASCII_PATTERN = /^[ -~]*$/;
 const PHONE_QUERY_PATTERN = /^[\d\s()+./-]+$/;
 
 /** Folds case, accents, apostrophes and digit scripts. */
 export function normalizeSearchText(text) {
-  return normalizeDigits(text)
-    .toLowerCase()
+  const lowercaseText = text.replace(/['’]/g, '').toLowerCase();
+  // Most names need nothing more, and on Android `normalize` is a call into Java.
+  if (PRINTABLE_ASCII_PATTERN.test(lowercaseText)) return lowercaseText;
+  return normalizeDigits(lowercaseText)
     .normalize('NFD')
-    .replace(/[\u0300-\u036f\u064b-\u065f]|['’]/g, '')
+    .replace(/[\u0300-\u036f\u064b-\u065f]/g, '')
     .replace(/[ßøłđæœıς]/g, (letter) => BASE_LETTERS[letter]);
 }
 

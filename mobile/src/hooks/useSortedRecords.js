@@ -7,6 +7,8 @@ const PADDED_NUMBER_LENGTH = 12;
 // Records and their arrays are immutable, so both caches are shared by every screen.
 const sortKeysByRecord = new WeakMap();
 const sortedByRecords = new WeakMap();
+// For each collection, a Map from record id to its `{ name, index }` in the last sort.
+const positionsByCollection = new Map();
 
 // Cached keys avoid Intl.Collator, which on Hermes makes a native call per comparison.
 function getSortKey(record) {
@@ -27,9 +29,31 @@ function sortByName(records) {
     .map(({ record }) => record);
 }
 
+/** Returns `records` in the order of `positions`, or undefined if any was added, removed or renamed since. */
+function restoreOrder(records, positions) {
+  if (positions?.size !== records.length) return undefined;
+  const sorted = [...records];
+  for (const record of records) {
+    const position = positions.get(record.id);
+    if (position?.name !== getRecordName(record)) return undefined;
+    sorted[position.index] = record;
+  }
+  return sorted;
+}
+
+// Every sale changes a customer's balance, which does not change the order.
+function sortCollection(collection, records) {
+  const restored = restoreOrder(records, positionsByCollection.get(collection));
+  if (restored) return restored;
+  const sorted = sortByName(records);
+  const positions = sorted.map((record, index) => [record.id, { name: getRecordName(record), index }]);
+  positionsByCollection.set(collection, new Map(positions));
+  return sorted;
+}
+
 /** Returns `collection` by name, ignoring case and accents, with "Van 2" before "Van 10". */
 export function useSortedRecords(collection) {
   const records = useRecords(collection);
-  if (!sortedByRecords.has(records)) sortedByRecords.set(records, sortByName(records));
+  if (!sortedByRecords.has(records)) sortedByRecords.set(records, sortCollection(collection, records));
   return sortedByRecords.get(records);
 }

@@ -1,8 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { getToneColor, useTheme } from '../../theme/index.js';
 
 /** A decorative icon. `name` is an Ionicons name without its "-outline" suffix. */
-export function Icon({ name, size = 22, tone = 'default', color, isFilled = false, style }) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'default', color, isFilled = false, style }) {
   const { colors } = useTheme();
   return (
     <Ionicons
@@ -13,4 +14,4 @@ export function Icon({ name, size = 22, tone = 'default', color, isFilled = fals
       style={style}
     />
   );
-}
+});

@@ -1,8 +1,5 @@
-import { setProductQuantity } from '@roadtill/core';
-import { DataList, EmptyState, FilterBar, ListRow } from '../../../components/index.js';
-import { useFormatters, useServices } from '../../../store/index.js';
-import { QuantityStepper } from './QuantityStepper.js';
-import { StockNote } from './StockNote.js';
+import { DataList, EmptyState, FilterBar } from '../../../components/index.js';
+import { ProductRow } from './ProductRow.js';
 import { useProductLists } from './useProductLists.js';
 
 const NO_MATCH = {
@@ -19,39 +16,21 @@ const NO_PRODUCTS = {
 
 export function ProductList({ editor, header }) {
   const { cart, pricing, warehouse, updateCart } = editor;
-  const { createId } = useServices();
-  const { formatPrice } = useFormatters();
   const { lists, listValue, selectList, query, setQuery, products } = useProductLists(editor);
   const paidQtyByProduct = new Map(cart.lines.filter(({ foc }) => !foc).map(({ productId, qty }) => [productId, qty]));
   const orderedProductIds = new Set(pricing.lines.map(({ productId }) => productId));
 
-  function renderRow({ id: productId, name, price, uom }) {
-    const qty = paidQtyByProduct.get(productId) ?? 0;
-    const setQuantity = (nextQty) =>
-      updateCart((current) => setProductQuantity(current, { id: createId(), productId, qty: nextQty, foc: false }));
+  function renderRow(product) {
+    const qty = paidQtyByProduct.get(product.id) ?? 0;
     return (
-      <ListRow
-        title={name}
-        subtitle={
-          <>
-            {`${formatPrice(price)} / ${uom} · `}
-            <StockNote
-              remainingQty={pricing.getRemainingStock(productId)}
-              isOrdered={orderedProductIds.has(productId)}
-              warehouse={warehouse}
-            />
-          </>
-        }
-        trailing={
-          <QuantityStepper
-            isCollapsible
-            label={name}
-            value={qty}
-            max={pricing.getMaxQuantity({ productId, qty })}
-            warehouse={warehouse}
-            onChange={setQuantity}
-          />
-        }
+      <ProductRow
+        product={product}
+        qty={qty}
+        maxQty={pricing.getMaxQuantity({ productId: product.id, qty })}
+        remainingQty={pricing.getRemainingStock(product.id)}
+        isOrdered={orderedProductIds.has(product.id)}
+        warehouse={warehouse}
+        updateCart={updateCart}
       />
     );
   }

@@ -7,8 +7,10 @@ export function getCartKey({ orderId, customerId }) {
   return orderId ? `cart.order.${orderId}` : `cart.customer.${customerId}`;
 }
 
-export function markLastCart(client, cartKey) {
-  return client.drafts.save(LAST_CART_KEY, cartKey);
+/** Stores `cart`, or removes it when it has no lines. With `isNewOrder`, it becomes the one that `loadLastCart` finds. */
+export async function storeCart(client, cartKey, cart, { isNewOrder }) {
+  await (cart.lines.length > 0 ? client.drafts.save(cartKey, cart) : client.drafts.remove(cartKey));
+  if (isNewOrder) await client.drafts.save(LAST_CART_KEY, cartKey);
 }
 
 /** Resolves with the new order that was being typed last, or undefined. */

@@ -1,7 +1,7 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useToast } from '../../../hooks/index.js';
 import { useClient } from '../../../store/index.js';
-import { getCartKey, markLastCart } from './storedCarts.js';
+import { getCartKey, storeCart } from './storedCarts.js';
 
 /** Holds the cart, restoring an unfinished one and storing every change. `cart` is undefined while it loads. */
 export function useStoredCart({ initialCart, orderId }) {
@@ -22,17 +22,16 @@ export function useStoredCart({ initialCart, orderId }) {
 
   const removeStoredCart = () => client.drafts.remove(cartKey);
 
-  async function storeCart(cart) {
-    await (cart.lines.length > 0 ? client.drafts.save(cartKey, cart) : removeStoredCart());
-    if (!orderId && !state.isDirty) await markLastCart(client, cartKey);
-  }
-
-  function updateCart(getNextCart) {
-    const cart = getNextCart(latestCartRef.current);
-    latestCartRef.current = cart;
-    setState((current) => ({ ...current, cart, isDirty: true }));
-    storeCart(cart).catch(toast.showError);
-  }
+  const updateCart = useCallback(
+    (getNextCart) => {
+      const isFirstChange = latestCartRef.current === initialCart;
+      const cart = getNextCart(latestCartRef.current);
+      latestCartRef.current = cart;
+      setState((current) => ({ ...current, cart, isDirty: true }));
+      storeCart(client, cartKey, cart, { isNewOrder: !orderId && isFirstChange }).catch(toast.showError);
+    },
+    [client, toast, cartKey, orderId, initialCart],
+  );
 
   async function resetCart() {
     await removeStoredCart();
