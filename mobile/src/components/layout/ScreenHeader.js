@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { useAllowedScreens } from '../../hooks/index.js';
+import { useAllowedScreens, useHardwareBack } from '../../hooks/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Text } from '../base/Text.js';
 import { IconButton } from '../buttons/IconButton.js';
@@ -18,6 +18,7 @@ export function ScreenHeader({ title, actions, onBack }) {
   const screens = useAllowedScreens();
   const isPushed = useNavigationState((state) => state.type === 'stack' && state.routes[0].key !== route.key);
   const [trailingWidth, setTrailingWidth] = useState(0);
+  useHardwareBack(onBack);
 
   const backButton = (onBack || isPushed) && (
     <IconButton icon="arrow-back" label="Back" onPress={onBack ?? navigation.goBack} style={styles.back} />
