@@ -1,16 +1,17 @@
-import { countImportStatuses, formatCount, IMPORT_STATUSES, isUnappliedImportRow, sumDecimals } from '@roadtill/core';
+import { countImportStatuses, formatCount, isUnappliedImportRow, sumDecimals } from '@roadtill/core';
 import { useMemo } from 'react';
 import { Banner, Button, getErrorMessage, Screen, StatTiles } from '../../components/index.js';
 import { useDialogs } from '../../hooks/index.js';
 import { useFormatters, useSyncStatus } from '../../store/index.js';
 import { useTheme } from '../../theme/index.js';
 import { OfflineNotice } from '../account/index.js';
-import { getStatusLabel } from './labels.js';
+import { countStatusLabels } from './labels.js';
 import { RowList } from './RowList.js';
 
 function summarizeRows(rows) {
   return {
     counts: countImportStatuses(rows),
+    labelCounts: countStatusLabels(rows),
     pendingCount: rows.filter(isUnappliedImportRow).length,
     hasStarted: rows.some(({ isApplied }) => isApplied),
     netAmount: sumDecimals(rows, ({ after }) => after?.amount ?? 0),
@@ -54,8 +55,7 @@ export function PreviewStep({ kind, title, run, onDone }) {
   const { isOnline } = useSyncStatus();
   const { isWide } = useTheme();
   const summary = useMemo(() => summarizeRows(run.rows), [run.rows]);
-  const { counts, pendingCount, hasStarted, netAmount } = summary;
-  const isFinished = hasStarted && pendingCount === 0;
+  const { labelCounts, pendingCount, hasStarted, netAmount } = summary;
 
   function confirmOpeningBalances() {
     const message = `Customers’ balances change by ${formatMoney(netAmount)} in all. Imported invoices and credits cannot be edited or deleted.`;
@@ -66,10 +66,10 @@ export function PreviewStep({ kind, title, run, onDone }) {
     if (kind !== 'invoices' || hasStarted || (await confirmOpeningBalances())) await run.apply();
   }
 
-  const statusStats = IMPORT_STATUSES.filter((status) => status !== 'skipped' || counts.skipped > 0).map((status) => ({
-    label: getStatusLabel(status, isFinished),
-    value: counts[status].toLocaleString(),
-    tone: status === 'refused' && counts.refused > 0 ? 'danger' : undefined,
+  const statusStats = labelCounts.map(({ status, label, count }) => ({
+    label,
+    value: count.toLocaleString(),
+    tone: status === 'refused' ? 'danger' : undefined,
   }));
   // On a phone the filter pills alone carry the counts, which leaves room for the rows.
   const stats = [
@@ -88,8 +88,7 @@ export function PreviewStep({ kind, title, run, onDone }) {
       <RowList
         kind={kind}
         rows={run.rows}
-        counts={counts}
-        isFinished={isFinished}
+        labelCounts={labelCounts}
         header={
           <>
             {pendingCount > 0 && <OfflineNotice activity="Importing" />}

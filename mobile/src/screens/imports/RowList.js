@@ -1,4 +1,4 @@
-import { describeImportRow, IMPORT_STATUSES } from '@roadtill/core';
+import { describeImportRow } from '@roadtill/core';
 import { useMemo, useState } from 'react';
 import { DataList, FilterPills, ListRow, Row, StatusPill, Text } from '../../components/index.js';
 import { useFormatters } from '../../store/index.js';
@@ -12,16 +12,19 @@ function renderStatus({ status, isApplied }) {
 }
 
 /** Lists a file's rows with their outcome. It opens on the refused ones, if there are any. */
-export function RowList({ kind, rows, counts, isFinished, header }) {
+export function RowList({ kind, rows, labelCounts, header }) {
   const styles = useStyles();
   const formatters = useFormatters();
-  const [filter, setFilter] = useState(counts.refused > 0 ? 'refused' : 'all');
-  const visibleRows = useMemo(() => rows.filter(({ status }) => filter === 'all' || status === filter), [rows, filter]);
+  const [filter, setFilter] = useState(labelCounts.find(({ status }) => status === 'refused')?.label ?? 'all');
+  const visibleRows = useMemo(
+    () => rows.filter(({ status, isApplied }) => filter === 'all' || getStatusLabel(status, isApplied) === filter),
+    [rows, filter],
+  );
   const describeRow = (row) => describeImportRow(kind, row, formatters);
 
-  const statusOptions = IMPORT_STATUSES.filter((status) => counts[status] > 0).map((status) => ({
-    value: status,
-    label: `${getStatusLabel(status, isFinished)} (${counts[status].toLocaleString()})`,
+  const statusOptions = labelCounts.map(({ label, count }) => ({
+    value: label,
+    label: `${label} (${count.toLocaleString()})`,
   }));
   const columns = [
     { title: 'Row', width: 60, render: getRowKey },

@@ -1,3 +1,5 @@
+import { countImportStatuses, IMPORT_STATUSES, isUnappliedImportRow } from '@roadtill/core';
+
 export const KIND_DETAILS = {
   customers: {
     icon: 'people',
@@ -39,4 +41,14 @@ export const STATUS_DETAILS = {
 export function getStatusLabel(status, isApplied) {
   const { label, previewLabel = label } = STATUS_DETAILS[status];
   return isApplied ? label : previewLabel;
+}
+
+/** Returns `{ status, label, count }` for each label that `rows` have. A stopped import has both "Added" and "To add". */
+export function countStatusLabels(rows) {
+  const totalCounts = countImportStatuses(rows);
+  const pendingCounts = countImportStatuses(rows.filter(isUnappliedImportRow));
+  return IMPORT_STATUSES.flatMap((status) => [
+    { status, label: getStatusLabel(status, true), count: totalCounts[status] - pendingCounts[status] },
+    { status, label: getStatusLabel(status, false), count: pendingCounts[status] },
+  ]).filter(({ count }) => count > 0);
 }
