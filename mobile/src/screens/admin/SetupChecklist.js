@@ -38,6 +38,12 @@ function Checklist({ company, user }) {
           onPress={!isDone && canOpen(screen) ? () => navigation.navigate(screen) : undefined}
         />
       ))}
+      <ListRow
+        title="Import from a spreadsheet"
+        subtitle="Products, stock, customers and what they owe"
+        leading={<Avatar size={32} tone="neutral" icon="cloud-upload" />}
+        onPress={() => navigation.navigate('Import')}
+      />
     </ListCard>
   );
 }
