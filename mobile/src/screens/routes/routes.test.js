@@ -100,3 +100,13 @@ describe('the map', () => {
     expect(services.links.openMaps).toHaveBeenCalledWith({ lat: 0, lng: 9, label: 'A', address: '' });
   });
 });
+
+test('a customer picker lists the visited customer first, then the remaining stops in route order', async () => {
+  const { client, company, customerIds, services } = await renderWithRoute('repId', 'Today');
+  company.submit(company.repId, 'visit.checkIn', { id: services.createId(), customerId: customerIds[2] });
+  await act(() => client.syncNow());
+
+  await pressControl('New order');
+
+  expect(screen.getAllByText(/^[A-D]$/).map(({ props }) => props.children)).toEqual(['B', 'A', 'D', 'C']);
+});
