@@ -10,10 +10,10 @@ import {
 } from '@roadtill/core';
 import { z } from 'zod';
 import { readSnapshot } from '../database/queries.js';
+import { mapInTimeSlices } from '../records/timeSlices.js';
 import { writeCompanyRecords } from '../records/writeCompanyRecords.js';
 import { WriteSession } from '../records/WriteSession.js';
 import { applyPushes } from '../sync/applyPushes.js';
-import { mapInTimeSlices } from '../sync/timeSlices.js';
 import { openingBalancePlanner } from './plans/planOpeningBalances.js';
 import { customerPlanner, productPlanner } from './plans/planSaves.js';
 import { stockPlanner } from './plans/planStockCount.js';

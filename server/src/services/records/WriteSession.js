@@ -1,6 +1,7 @@
 import { RecordOverlay, RecordsNotLoadedError } from '@roadtill/core';
 import { listEndedScopes, listTableChanges, listTombstones } from './changeSet.js';
 import { RecordLoader } from './RecordLoader.js';
+import { mapInTimeSlices } from './timeSlices.js';
 import { writeChanges } from './writeChanges.js';
 
 /** One company's records inside a transaction that holds its lock. `run`, `prefetch` and `flush` are bound. */
@@ -48,6 +49,12 @@ export class WriteSession {
   prefetch = async (read) => {
     while (this.loader.recordReads(() => read(this.records))) await this.loadQueued();
   };
+
+  /** Like `prefetch` for `read(item, records)` over many `items`, without blocking other requests meanwhile. */
+  async prefetchEach(items, read) {
+    const recordReads = (item) => this.loader.recordReads(() => read(item, this.records));
+    while ((await mapInTimeSlices(items, recordReads)).includes(true)) await this.loadQueued();
+  }
 
   /** Writes the changes made since the last flush. If it rejects, they are discarded. */
   flush = async () => {

@@ -34,5 +34,6 @@ export function buildColumnValuesSql(table, column, records, parameters) {
   const values = records.map((record) => serializeValue(table, column, record));
   if (column.sqlType === 'text') return `unnest(${parameters.add(values, 'text[]')})`;
   // No other type's text is empty or holds a line break, so one value a line needs no escaping. Null joins as ''.
-  return `unnest(string_to_array(${parameters.add(values.join('\n'), 'text')}, chr(10), ''))::${column.sqlType}`;
+  const lines = Buffer.from(values.join('\n'));
+  return `unnest(string_to_array(${parameters.add(lines, 'text')}, chr(10), ''))::${column.sqlType}`;
 }

@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 import { BindParameters } from '../database/queries.js';
 import { assertFieldsHaveColumns, buildColumnValuesSql } from './serializeRecords.js';
+import { mapInTimeSlices } from './timeSlices.js';
 
 // The statement sets these itself, so that no record can name another company or commit.
 const IMPLIED_FIELDS = ['companyId', 'updatedAt'];
@@ -60,25 +61,24 @@ function listUpdateClauses({ tableChanges, tombstones, endedScopes }, parameters
 
 // An upsert would cost an extra index probe and WAL record for each new row.
 function listInsertClauses({ tableChanges }, parameters) {
-  return tableChanges
-    .filter(({ newRecords }) => newRecords.length > 0)
-    .map(({ table, newRecords }) => buildInsertSql(table, newRecords, parameters));
+  const insertions = tableChanges.filter(({ newRecords }) => newRecords.length > 0);
+  return mapInTimeSlices(insertions, ({ table, newRecords }) => buildInsertSql(table, newRecords, parameters));
 }
 
 /** Writes a set of changes in at most two statements. See changeSet.js for its parts. */
 export async function writeChanges({ database, companyId, timestamp, transaction }, changeSet) {
-  function buildStatement(listClauses) {
+  async function buildStatement(listClauses) {
     const parameters = new BindParameters({ companyId, timestamp });
-    const clauses = listClauses(changeSet, parameters).map((clause, index) => `write_${index} AS (${clause})`);
-    return { clauses, bind: parameters.values };
+    return { clauses: await listClauses(changeSet, parameters), bind: parameters.values };
   }
   async function executeStatement({ clauses, bind }) {
-    if (clauses.length > 0) await database.query(`WITH ${clauses.join(', ')} SELECT 1`, { bind, transaction });
+    const namedClauses = clauses.map((clause, index) => `write_${index} AS (${clause})`);
+    if (clauses.length > 0) await database.query(`WITH ${namedClauses.join(', ')} SELECT 1`, { bind, transaction });
   }
 
   // The new records, which are most of the bytes, are serialized while PostgreSQL executes the updates.
   const [, insertStatement] = await Promise.all([
-    executeStatement(buildStatement(listUpdateClauses)),
+    buildStatement(listUpdateClauses).then(executeStatement),
     setImmediate().then(() => buildStatement(listInsertClauses)),
   ]);
   await executeStatement(insertStatement);

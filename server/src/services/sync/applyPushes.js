@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { prefetchOperation, PushProcessor, RecordsNotLoadedError, RuleError } from '@roadtill/core';
 import { isDataError } from '../database/errors.js';
-import { mapInTimeSlices } from './timeSlices.js';
+import { mapInTimeSlices } from '../records/timeSlices.js';
 
 /** After this many operations, PostgreSQL writes the pushes applied so far while the next one is computed. */
 const MIN_OPERATIONS_PER_FLUSH = 250;
@@ -12,14 +12,12 @@ function logOperationError(logger, error, { id, type }) {
 
 function prefetchPushes({ session, logger }, pushes) {
   const entries = pushes.flatMap(({ actorId, operations }) => operations.map((operation) => ({ actorId, operation })));
-  return session.prefetch((records) => {
-    for (const { actorId, operation } of entries) {
-      try {
-        prefetchOperation(operation, actorId, records);
-      } catch (error) {
-        // Prefetching only saves queries, so an error in it must not fail the other operations.
-        logOperationError(logger, error, operation);
-      }
+  return session.prefetchEach(entries, ({ actorId, operation }, records) => {
+    try {
+      prefetchOperation(operation, actorId, records);
+    } catch (error) {
+      // Prefetching only saves queries, so an error in it must not fail the other operations.
+      logOperationError(logger, error, operation);
     }
   });
 }

@@ -3,9 +3,9 @@ import { z } from 'zod';
 import { HttpError } from '../../middlewares/HttpError.js';
 import { assertKnownCommit } from '../records/commits.js';
 import { KeyedQueue } from '../records/KeyedQueue.js';
+import { mapInTimeSlices } from '../records/timeSlices.js';
 import { parsePushedOperation } from './parsePushedOperation.js';
 import { commitPush } from './pushBatches.js';
-import { mapInTimeSlices } from './timeSlices.js';
 
 const pushSchema = z.object({
   deviceId: createTextSchema('Device id', { min: 1, max: 100 }),

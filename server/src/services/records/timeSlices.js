@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
-const TIME_SLICE_MS = 2;
+// A large statement takes several turns of the event loop to send, and PostgreSQL waits through each slice between.
+const TIME_SLICE_MS = 0.5;
 
 /** Maps `items` one at a time, yielding to the event loop regularly so that a long push does not delay other requests. */
 export async function mapInTimeSlices(items, transform) {
