@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { parseOperation } from '@roadtill/core';
+import { parsePushedOperation } from '../../server/src/services/sync/parsePushedOperation.js';
 import { ApiScenario } from '../support/api/ApiScenario.js';
 import { OPERATION_ROWS } from '../support/api/operationRows.js';
 import { startScenarioServer } from '../support/api/startScenarioServer.js';
@@ -43,4 +45,13 @@ describe(`a mutated operation is applied or clearly refused (FUZZ_SEED=${SEED})`
       for (const path of READ_PATHS) assert.equal((await scenario.admin.get(path)).status, 200, path);
     });
   }
+
+  it('the server’s compiled schemas give the same result as a device’s', async () => {
+    for (const row of OPERATION_ROWS) {
+      const scenario = await ApiScenario.create(server);
+      for (const operation of (await buildMutatedPushes(scenario, scenario[row.roles[0]], row)).flat()) {
+        assert.deepEqual(parsePushedOperation(operation), parseOperation(operation));
+      }
+    }
+  });
 });
