@@ -6,6 +6,7 @@ jest.mock('expo-location');
 const FIX = { coords: { latitude: 51.5, longitude: -0.12, accuracy: 6 }, timestamp: 1_800_000_000_000 };
 
 beforeEach(() => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false });
   Location.requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
   Location.getCurrentPositionAsync.mockResolvedValue(FIX);
 });
@@ -32,6 +33,17 @@ test('getPosition rejects with unavailable when location services are off', asyn
   Location.getCurrentPositionAsync.mockRejectedValue(new Error('Location services are disabled'));
 
   await expect(location.getPosition()).rejects.toMatchObject({ code: 'unavailable' });
+});
+
+test('getPosition opens no system dialog once it has permission', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+
+  await location.getPosition();
+
+  expect(Location.requestForegroundPermissionsAsync).not.toHaveBeenCalled();
+  expect(Location.getCurrentPositionAsync).toHaveBeenCalledWith(
+    expect.objectContaining({ mayShowUserSettingsDialog: false }),
+  );
 });
 
 test('hasPermission does not prompt', async () => {
