@@ -5,7 +5,7 @@ const SETTLE_TIMEOUT_MS = 3000;
 export function openScreen(page, route) {
   return page.evaluate((target) => {
     const { addressCodec, queryClient } = window.roadtillDev;
-    queryClient.removeQueries();
+    queryClient.resetQueries();
     history.replaceState(null, '', addressCodec.formatAddress(target));
     dispatchEvent(new PopStateEvent('popstate'));
   }, route);

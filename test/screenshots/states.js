@@ -1,11 +1,16 @@
 import { createDemoCompany, createEmptyCompany } from './companies.js';
 import { createLongCompany } from './longCompany.js';
 
+const SERVER_ERROR = {
+  code: 'internal',
+  message: 'Something went wrong on the server. Try again, or tell your Admin.',
+};
+
 const isApiUrl = ({ pathname }) => !pathname.startsWith('/portal');
 
 function failRequests(device) {
   device.allowConsoleError(/status of 500/);
-  return device.page.route(isApiUrl, (route) => route.fulfill({ status: 500 }));
+  return device.page.route(isApiUrl, (route) => route.fulfill({ status: 500, json: { error: SERVER_ERROR } }));
 }
 
 /**

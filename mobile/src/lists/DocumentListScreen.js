@@ -22,7 +22,8 @@ function NoMatches({ pluralNoun, onClear }) {
 /**
  * The screen of a list declared with core's `defineList`. `renderRow`, `columns` and `onRowPress` are DataList's.
  *
- * @param {object} props.empty EmptyState props for when the list has no records and no filter is set.
+ * @param {object} props.empty EmptyState props for when the list has no records and no filter is set. A `footer`
+ *   replaces its action.
  * @param {object[]} [props.stats] StatTiles for the wide layout.
  * @param {object[]} [props.recordFilters] RecordFilter props, each with the `name` of one of the list's `idFilters`.
  */
@@ -99,7 +100,7 @@ export function DocumentListScreen({
           isFiltered ? (
             <NoMatches pluralNoun={pluralNoun} onClear={clearFilters} />
           ) : (
-            <EmptyState icon="documents" title={`No ${pluralNoun} yet`} {...empty} />
+            <EmptyState icon="documents" title={`No ${pluralNoun} yet`} {...empty} action={!footer && empty.action} />
           )
         }
         isLoading={isLoading}

@@ -18,12 +18,13 @@ export function EmptyState({ icon = 'file-tray', tone = 'success', title, messag
           </Text>
         ) : null}
       </View>
-      {action ? <Button size="small" {...action} /> : null}
+      {action ? <Button size="small" style={styles.action} {...action} /> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: 16, paddingHorizontal: 16, paddingVertical: 48 },
+  action: { minWidth: 168 },
   texts: { gap: 6, width: '100%', maxWidth: 360 },
 });

@@ -19,7 +19,9 @@ export function SignatureImage({ signatureUrl, height = 120 }) {
     );
   return (
     <View style={[styles.placeholder, { height }]}>
-      <Text variant="caption">The signature shows once it is downloaded.</Text>
+      <Text variant="caption" align="center">
+        The signature shows once it is downloaded.
+      </Text>
     </View>
   );
 }
@@ -29,6 +31,7 @@ const useStyles = createStyles(({ colors, radii }) => ({
   placeholder: {
     alignItems: 'center',
     justifyContent: 'center',
+    padding: 16,
     borderRadius: radii.control,
     backgroundColor: colors.muted,
   },

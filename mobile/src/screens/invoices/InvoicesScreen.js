@@ -40,7 +40,7 @@ export function InvoicesScreen({ navigation }) {
       empty={{
         icon: 'document-text',
         message: 'Confirming an order makes its invoice.',
-        action: startOrder && { title: 'New order', onPress: startOrder },
+        action: startOrder && { icon: 'add', title: 'New order', onPress: startOrder },
       }}
     />
   );

@@ -43,7 +43,7 @@ export function PaymentsScreen({ navigation, route }) {
       empty={{
         icon: 'cash',
         message: 'Money taken from a customer is listed here.',
-        action: takePayment && { title: 'Take a payment', onPress: takePayment },
+        action: takePayment && { icon: 'add', title: 'Take a payment', onPress: takePayment },
       }}
     />
   );

@@ -36,7 +36,7 @@ export function ReturnsScreen({ navigation }) {
       empty={{
         icon: 'return-down-back',
         message: 'Taking goods back makes a credit note.',
-        action: startReturn && { title: 'Take a return', onPress: startReturn },
+        action: startReturn && { icon: 'add', title: 'Take a return', onPress: startReturn },
       }}
     />
   );

@@ -1,12 +1,13 @@
 import { findCartLine, setLineQuantity, setProductQuantity, toggleLineFoc } from '@roadtill/core';
+import { memo } from 'react';
 import { View } from 'react-native';
-import { LinkButton, Row, Text, Toggle } from '../../../components/index.js';
+import { LinkButton, Row, Text, TitleLine, Toggle } from '../../../components/index.js';
 import { useFormatters, useServices } from '../../../store/index.js';
 import { createStyles, useTheme } from '../../../theme/index.js';
 import { QuantityStepper } from './QuantityStepper.js';
 import { StockNote } from './StockNote.js';
 
-export function CartLineRow({ editor, line, lineTotal }) {
+export const CartLineRow = memo(function CartLineRow({ line, lineTotal, ...editor }) {
   const { cart, records, pricing, warehouse, canGiveFoc, updateCart } = editor;
   const { id, productId, qty, foc, unitPrice } = line;
   const styles = useStyles();
@@ -30,14 +31,12 @@ export function CartLineRow({ editor, line, lineTotal }) {
 
   return (
     <View style={styles.row}>
-      <Row align="flex-start" gap={12}>
-        <Text variant="strong" style={styles.name}>
-          {name}
-        </Text>
-        <Text variant="amount" tone={foc ? 'success' : 'default'}>
-          {foc ? 'Free' : formatMoney(lineTotal)}
-        </Text>
-      </Row>
+      <TitleLine
+        title={name}
+        titleLineCount={4}
+        value={foc ? 'Free' : formatMoney(lineTotal)}
+        valueTone={foc ? 'success' : 'default'}
+      />
       <Row wrap justify="space-between">
         <QuantityStepper
           label={label}
@@ -70,11 +69,10 @@ export function CartLineRow({ editor, line, lineTotal }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ isNarrow }) => ({
   row: { gap: 6, paddingHorizontal: 16, paddingVertical: 12 },
-  name: { flex: 1 },
   price: isNarrow
     ? { flexDirection: 'row', justifyContent: 'space-between' }
     : { flexGrow: 1, alignItems: 'flex-start' },
