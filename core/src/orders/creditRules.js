@@ -14,6 +14,11 @@ export function getCreditExcess(customer, total, confirmedOrder) {
   return Math.max(0, subtractDecimals(increase, availableCredit));
 }
 
+/** Returns the total of `customer`'s confirmed orders, other than the `confirmedOrder` being edited. */
+export function getOtherUninvoicedTotal(customer, confirmedOrder) {
+  return subtractDecimals(customer.uninvoicedTotal, confirmedOrder?.total ?? 0);
+}
+
 // Delivering the signed lines raises the total again when the office has lowered it meanwhile.
 function hasUnseenEdit(context, confirmedOrder) {
   return (

@@ -3,7 +3,7 @@ import { confirmOrderOperation } from './confirmOrder.js';
 import { draftOrderOperation } from './draftOrder.js';
 import { invoiceOrderOperation } from './invoiceOrder.js';
 
-export { getCreditExcess } from './creditRules.js';
+export { getCreditExcess, getOtherUninvoicedTotal } from './creditRules.js';
 export { canChangeOrder, ORDERS_BY_CUSTOMER } from './orderRecord.js';
 export { computeLineValue, computeTotals } from './totals.js';
 

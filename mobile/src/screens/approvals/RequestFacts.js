@@ -1,4 +1,4 @@
-import { getCreditExcess } from '@roadtill/core';
+import { getCreditExcess, getOtherUninvoicedTotal } from '@roadtill/core';
 import { useNavigation } from '@react-navigation/native';
 import { KeyValueList } from '../../components/index.js';
 import { useCanOpen } from '../../hooks/index.js';
@@ -13,11 +13,11 @@ export function RequestFacts({ request: { action, amount, customerId, targetId }
   const canOpenOrder = useCanOpen('Order');
   if (!customer) return null;
 
-  const { name, balance, creditLimit, uninvoicedTotal } = customer;
+  const { name, balance, creditLimit } = customer;
+  const confirmedOrder = order?.state === 'confirmed' ? order : undefined;
+  const uninvoicedTotal = getOtherUninvoicedTotal(customer, confirmedOrder);
   const isCreditRequest = action === 'creditLimit';
-  const excess = isCreditRequest
-    ? getCreditExcess(customer, amount, order?.state === 'confirmed' ? order : undefined)
-    : 0;
+  const excess = isCreditRequest ? getCreditExcess(customer, amount, confirmedOrder) : 0;
   const openOrder = () => navigation.navigate('Order', { orderId: targetId });
   const rows = [
     { label: 'Customer', value: name, onPress: () => navigation.navigate('Customer', { customerId }) },

@@ -1,11 +1,11 @@
-import { needsApproval } from '@roadtill/core';
+import { getOtherUninvoicedTotal, needsApproval } from '@roadtill/core';
 import { useState } from 'react';
 import { Button, KeyValueList, Sheet } from '../../../components/index.js';
 import { useCompany, useFeature, useFormatters, useUser } from '../../../store/index.js';
 import { UpfrontPaymentForm } from './UpfrontPaymentForm.js';
 
 /** Resolves with `{ payment }` to take payment now, `{}` to go over the limit, or null to keep editing. */
-export function CreditLimitSheet({ editor: { customer, pricing, creditExcess }, onResolve }) {
+export function CreditLimitSheet({ editor: { customer, confirmedOrder, pricing, creditExcess }, onResolve }) {
   const company = useCompany();
   const user = useUser();
   const { formatMoney } = useFormatters();
@@ -22,10 +22,11 @@ export function CreditLimitSheet({ editor: { customer, pricing, creditExcess }, 
       />
     </>
   );
+  const uninvoicedTotal = getOtherUninvoicedTotal(customer, confirmedOrder);
   const rows = [
     { label: 'Credit limit', value: formatMoney(customer.creditLimit) },
     { label: 'Balance', value: formatMoney(customer.balance) },
-    customer.uninvoicedTotal > 0 && { label: 'Awaiting delivery', value: formatMoney(customer.uninvoicedTotal) },
+    uninvoicedTotal > 0 && { label: 'Awaiting delivery', value: formatMoney(uninvoicedTotal) },
     { label: 'This order', value: formatMoney(pricing.total) },
     { label: 'Over by', value: formatMoney(creditExcess), tone: 'danger', isTotal: true },
   ];
