@@ -7,15 +7,25 @@ export function createCart({ id, customerId = null, warehouseId = null }) {
   return { id, customerId, warehouseId, lines: [], declinedPromotionIds: [], deliverLater: false };
 }
 
-/** Reopens a stored or queued order. A promotion that it earned but does not carry stays declined. */
+/** Returns the lines of `order` that a user entered, as cart lines. */
+export function listCartLines(order) {
+  return order.lines
+    .filter((line) => !line.promotionId)
+    .map(({ id, productId, qty, foc }) => ({ id, productId, qty, foc }));
+}
+
+/**
+ * Reopens a stored or queued order, whose lines are kept as `baseLines` for rebaseCart. A promotion that it earned but
+ * does not carry stays declined.
+ */
 export function createCartFromOrder(order, promotions) {
+  const lines = listCartLines(order);
   const isDeclined = (promotion) =>
     getEarnedFreeQuantity(promotion, order.lines) > 0 && !order.lines.some((line) => line.promotionId === promotion.id);
   return {
     ...createCart(order),
-    lines: order.lines
-      .filter((line) => !line.promotionId)
-      .map(({ id, productId, qty, foc }) => ({ id, productId, qty, foc })),
+    lines,
+    baseLines: lines,
     declinedPromotionIds: promotions.filter(isDeclined).map(({ id }) => id),
   };
 }

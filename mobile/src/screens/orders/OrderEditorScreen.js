@@ -16,7 +16,8 @@ function CartLoader({ params, orderId, fixOperation }) {
   const [{ cart: initialCart, notice }] = useState(() =>
     buildInitialCart(params, { records, company, user, createId, fixOperation }),
   );
-  const storedCart = useStoredCart({ initialCart, orderId });
+  const editedOrder = params.orderId && records.get('orders', params.orderId);
+  const storedCart = useStoredCart({ initialCart, orderId, editedOrder });
   if (!storedCart.cart)
     return (
       <Screen>

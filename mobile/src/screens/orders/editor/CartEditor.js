@@ -86,6 +86,14 @@ export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
         action={{ title: 'Start over', onPress: resetCart }}
       />
     ),
+    cart.isRebased && (
+      <Banner
+        key="rebased"
+        tone="attention"
+        title="Someone else changed this order"
+        message="Their changes are included, except on lines that you changed."
+      />
+    ),
     !isRestored && notice && <Banner key="notice" {...notice} />,
     geofenceNotice && <View key="geofence">{geofenceNotice}</View>,
   ];

@@ -1,10 +1,16 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { rebaseCart } from '@roadtill/core';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useToast } from '../../../hooks/index.js';
 import { useClient } from '../../../store/index.js';
 import { getCartKey, storeCart } from './storedCarts.js';
 
-/** Holds the cart, restoring an unfinished one and storing every change. `cart` is undefined while it loads. */
-export function useStoredCart({ initialCart, orderId }) {
+const mergeOrder = (cart, order) => (cart && order ? rebaseCart(cart, order) : cart);
+
+/**
+ * Holds the cart, restoring an unfinished one and storing every change. `cart` is undefined while it loads, and takes
+ * in other users' changes to `editedOrder`.
+ */
+export function useStoredCart({ initialCart, orderId, editedOrder }) {
   const client = useClient();
   const toast = useToast();
   const [state, setState] = useState({ cart: undefined, isDirty: false, isRestored: false });
@@ -25,12 +31,12 @@ export function useStoredCart({ initialCart, orderId }) {
   const updateCart = useCallback(
     (getNextCart) => {
       const isFirstChange = latestCartRef.current === initialCart;
-      const cart = getNextCart(latestCartRef.current);
+      const cart = getNextCart(mergeOrder(latestCartRef.current, editedOrder));
       latestCartRef.current = cart;
       setState((current) => ({ ...current, cart, isDirty: true }));
       storeCart(client, cartKey, cart, { isNewOrder: !orderId && isFirstChange }).catch(toast.showError);
     },
-    [client, toast, cartKey, orderId, initialCart],
+    [client, toast, cartKey, orderId, initialCart, editedOrder],
   );
 
   async function resetCart() {
@@ -39,5 +45,6 @@ export function useStoredCart({ initialCart, orderId }) {
     setState({ cart: initialCart, isDirty: false, isRestored: false });
   }
 
-  return { ...state, cartKey, updateCart, resetCart, removeStoredCart };
+  const mergedCart = useMemo(() => mergeOrder(state.cart, editedOrder), [state.cart, editedOrder]);
+  return { ...state, cart: mergedCart, cartKey, updateCart, resetCart, removeStoredCart };
 }
