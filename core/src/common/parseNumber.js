@@ -39,7 +39,10 @@ export function parseNumber(text, { maxDecimals, decimalSeparator, keypadSeparat
   if (cleanText === '') return createFailure('empty', 'Enter a number.');
 
   const isNegative = /^[-−]/.test(cleanText);
-  const digits = cleanText.replace(/^[-−+]\s*/, '').replace(GROUP_ONLY_SEPARATORS, ' ');
+  const typedDigits = cleanText.replace(/^[-−+]\s*/, '').replace(GROUP_ONLY_SEPARATORS, ' ');
+  // Typed into a whole-number field, such as an amount in yen, "50.000" is 50000 on any keypad.
+  const isGroupedInteger = keypadSeparator && maxDecimals === 0 && AMBIGUOUS_PATTERN.test(typedDigits);
+  const digits = isGroupedInteger ? typedDigits.replace(/[.,]/, '') : typedDigits;
   const separator = digits.includes(ARABIC_DECIMAL_SEPARATOR)
     ? ARABIC_DECIMAL_SEPARATOR
     : (decimalSeparator ?? inferDecimalSeparator(digits));

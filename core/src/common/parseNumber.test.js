@@ -52,3 +52,8 @@ for (const [text, expectedCode] of EXPECTED_ERROR_CODES) {
 test('a known decimal separator makes the other one a group separator', () => {
   assert.equal(parseNumber('1.234', { maxDecimals: 3, decimalSeparator: ',' }).value, 1234);
 });
+
+test('a three-digit group typed into a whole-number field is thousands, whatever the keypad', () => {
+  const parseWholeNumber = (text) => parseNumber(text, { maxDecimals: 0, keypadSeparator: '.' }).value;
+  assert.deepEqual(['50.000', '50,000'].map(parseWholeNumber), [50000, 50000]);
+});

@@ -51,7 +51,10 @@ export function createOptionalTextSchema(label, options) {
 }
 
 export function createDecimalSchema(label, { decimals, allowZero = false }) {
-  const numberSchema = z.number(`${label} must be a number.`);
+  const numberSchema = z.number({
+    error: ({ input }) =>
+      input === null || input === undefined ? `${label} is required.` : `${label} must be a number.`,
+  });
   const signedSchema = allowZero
     ? numberSchema.min(0, `${label} cannot be negative.`)
     : numberSchema.gt(0, `${label} must be more than 0.`);
