@@ -27,9 +27,10 @@ export function listPastResiduals(records, customerId, date) {
 
   const pastResiduals = [];
   for (const [id, residual] of residualsById) {
+    if (residual <= 0) continue;
     const invoice = records.get('invoices', id);
     if (!invoice) return null;
-    if (invoice.date <= date && residual > 0) pastResiduals.push({ dueDate: invoice.dueDate, residual });
+    if (invoice.date <= date) pastResiduals.push({ dueDate: invoice.dueDate, residual });
   }
   return pastResiduals;
 }

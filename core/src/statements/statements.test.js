@@ -119,6 +119,17 @@ test('ageing is null when the records lack an invoice that was open at the to-da
   assert.deepEqual({ closingBalance, ageing }, { closingBalance: 100, ageing: null });
 });
 
+test('ageing does not need an old invoice that a later reversal reopened and credit settled again', () => {
+  const account = new Account();
+  const invoiceId = account.sell('2027-01-05', 100);
+  const paymentId = account.pay('2027-01-06', 100);
+  account.pay('2027-01-07', 100);
+  account.reverse('2027-04-02', paymentId);
+  account.post('2027-04-02', 'credit.apply', { customerId: account.company.customerId });
+  account.company.records.remove('invoices', invoiceId);
+  assert.deepEqual(account.getStatement('2027-03-01', '2027-03-31').ageing, { ...EMPTY_AGEING, credit: 100 });
+});
+
 test('opening documents count on their own dates', () => {
   const account = new Account();
   const { customerId } = account.company;
