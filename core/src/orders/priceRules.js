@@ -28,7 +28,7 @@ function resolveListPrice(context, line) {
 
   const { formatPrice } = context.formatters;
   const terms = `${formatPrice(product.price)}, ${product.taxable ? 'taxable' : 'not taxable'}`;
-  const status = product.active ? `is listed at ${terms}` : 'is no longer sold';
+  const status = product.active ? `is now listed at ${terms}` : 'is no longer sold';
   const seenVersion = listSeenVersions(context, product.priceHistory).find(
     (version) => version.active && matchesTerms(line, version),
   );

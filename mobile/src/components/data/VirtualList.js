@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { Activity, memo, useEffect, useRef } from 'react';
+import { Activity, memo, useDeferredValue, useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 
 // FlashList would otherwise hold the scroll position on a row, hiding rows inserted above it.
@@ -45,9 +45,11 @@ const FreezableList = memo(
  */
 export function ScreenVirtualList(listProps) {
   const hasLayout = useIsFocused() || Platform.OS !== 'web';
+  // FlashList reads past the end of shorter data until its effects have run again, so new props wait one render.
+  const hadLayout = useDeferredValue(hasLayout);
   return (
     <Activity mode={hasLayout ? 'visible' : 'hidden'}>
-      <FreezableList isFrozen={!hasLayout} listProps={listProps} />
+      <FreezableList isFrozen={!hasLayout || !hadLayout} listProps={listProps} />
     </Activity>
   );
 }
