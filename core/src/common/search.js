@@ -20,10 +20,11 @@ const extractDigits = (text) => normalizeDigits(text).replace(/\D/g, '');
 
 /**
  * Builds `search(records, query)`, which keeps the records whose `getTexts(record)` contain every word of `query`,
- * or whose `getPhone(record)` contains its digits. Records are immutable, so their folded text is cached.
+ * or whose `getPhone(record)` contains its digits. `records` is immutable, so its folded text is cached.
  */
 export function createSearch(getTexts, getPhone = () => '') {
   const entriesByRecord = new WeakMap();
+  const entriesByRecords = new WeakMap();
 
   function getEntry(record) {
     let entry = entriesByRecord.get(record);
@@ -39,8 +40,10 @@ export function createSearch(getTexts, getPhone = () => '') {
     if (!foldedQuery) return records;
     const words = foldedQuery.split(/\s+/);
     const digits = PHONE_QUERY_PATTERN.test(foldedQuery) ? extractDigits(foldedQuery) : '';
-    return records.filter((record) => {
-      const { text, phone } = getEntry(record);
+    if (!entriesByRecords.has(records)) entriesByRecords.set(records, records.map(getEntry));
+    const entries = entriesByRecords.get(records);
+    return records.filter((_record, index) => {
+      const { text, phone } = entries[index];
       return words.every((word) => text.includes(word)) || (digits !== '' && phone.includes(digits));
     });
   };

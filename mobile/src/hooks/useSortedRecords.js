@@ -1,32 +1,24 @@
-import { compareStrings, normalizeSearchText } from '@roadtill/core';
+import { normalizeSearchText } from '@roadtill/core';
 import { useRecords } from '../store/index.js';
 import { getRecordName } from './useNames.js';
 
 const PADDED_NUMBER_LENGTH = 12;
 
-// Records and their arrays are immutable, so both caches are shared by every screen.
-const sortKeysByRecord = new WeakMap();
+// Arrays of records are immutable, so each is sorted once.
 const sortedByRecords = new WeakMap();
 // For each collection, a Map from record id to its `{ name, index }` in the last sort.
 const positionsByCollection = new Map();
 
-// Cached keys avoid Intl.Collator, which on Hermes makes a native call per comparison.
+// Keys that sort by code unit avoid Intl.Collator, which on Hermes makes a native call per comparison.
 function getSortKey(record) {
-  if (!sortKeysByRecord.has(record)) {
-    const foldedName = normalizeSearchText(getRecordName(record));
-    sortKeysByRecord.set(
-      record,
-      foldedName.replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0')),
-    );
-  }
-  return sortKeysByRecord.get(record);
+  const foldedName = normalizeSearchText(getRecordName(record));
+  const paddedName = foldedName.replace(/\d+/g, (digits) => digits.padStart(PADDED_NUMBER_LENGTH, '0'));
+  return `${paddedName}\0${record.id}`;
 }
 
 function sortByName(records) {
-  return records
-    .map((record) => ({ record, key: getSortKey(record) }))
-    .sort((left, right) => compareStrings(left.key, right.key))
-    .map(({ record }) => record);
+  const recordsByKey = new Map(records.map((record) => [getSortKey(record), record]));
+  return [...recordsByKey.keys()].sort().map((key) => recordsByKey.get(key));
 }
 
 /** Returns `records` in the order of `positions`, or undefined if any was added, removed or renamed since. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { getInitials } from './getInitials.js';
@@ -5,7 +6,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
 /** A tinted circle with an `icon`, a short `text` such as a stop number, or the initials of `name`. */
-export function Avatar({ name = '', text, icon, tone = 'success', size = 40 }) {
+export const Avatar = memo(function Avatar({ name = '', text, icon, tone = 'success', size = 40 }) {
   const styles = useStyles();
   const { background, text: color } = useTheme().colors.tones[tone];
   return (
@@ -19,7 +20,7 @@ export function Avatar({ name = '', text, icon, tone = 'success', size = 40 }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ radii, typography }) => ({
   circle: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill },

@@ -1,9 +1,10 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 
-export function StatusPill({ label, tone = 'neutral', icon }) {
+export const StatusPill = memo(function StatusPill({ label, tone = 'neutral', icon }) {
   const styles = useStyles();
   const { background, text } = useTheme().colors.tones[tone];
   return (
@@ -17,7 +18,7 @@ export function StatusPill({ label, tone = 'neutral', icon }) {
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ radii }) => ({
   row: { flexDirection: 'row' },

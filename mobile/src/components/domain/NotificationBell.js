@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useRecords, useUser } from '../../store/index.js';
 import { formatBadgeCount } from '../base/CountBadge.js';
 import { IconButton } from '../buttons/IconButton.js';
 
-export function NotificationBell() {
+export const NotificationBell = memo(function NotificationBell() {
   const navigation = useNavigation();
   const user = useUser();
   // Replaying the queue also creates the notifications that its operations will send to other users.
@@ -16,4 +17,4 @@ export function NotificationBell() {
       onPress={() => navigation.navigate('Notifications')}
     />
   );
-}
+});

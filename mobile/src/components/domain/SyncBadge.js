@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useSyncStatus } from '../../store/index.js';
 import { createStyles, useTheme } from '../../theme/index.js';
 import { Avatar } from '../base/Avatar.js';
@@ -15,7 +16,7 @@ function describeSyncStatus({ isOnline, pendingCount, failedCount }) {
 }
 
 /** On a narrow screen it drops its word, which leaves room for the title. */
-export function SyncBadge() {
+export const SyncBadge = memo(function SyncBadge() {
   const styles = useStyles();
   const { isNarrow } = useTheme();
   const navigation = useNavigation();
@@ -33,7 +34,7 @@ export function SyncBadge() {
       )}
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyles(({ sizes }) => ({
   target: { minHeight: sizes.target, minWidth: sizes.target, alignItems: 'flex-end', justifyContent: 'center' },

@@ -10,17 +10,19 @@ import { isInvoiceEntry } from './withdrawal.js';
 const MAX_COMMIT_BYTES = 1_800_000;
 
 /** Stores `requests` under one key, or none of them. Resolves with their outcomes once they are durable. */
-export function commitOperations(replica, requests, options = {}) {
-  return replica.transact(async () => {
+export async function commitOperations(replica, requests, options = {}) {
+  const storedOutcomes = await replica.transact(async () => {
     const { event, outcomes } = planCommit(replica, requests, options);
     if (countJsonBytes(event) > MAX_COMMIT_BYTES) {
       throw new RuleError('limit_exceeded', 'This is too large to save at once. Split it into smaller parts.');
     }
     const discardedDraft = options.discardDraft ? await replica.drafts.identify(options.discardDraft) : undefined;
     await replica.appendEvent({ ...event, discardedDraft });
-    if (discardedDraft) await replica.drafts.removeDiscarded();
     return outcomes;
   });
+  // The commit already hides the draft, so the user neither waits for its removal nor is told of a failure.
+  if (options.discardDraft) replica.transact(() => replica.drafts.removeDiscarded()).catch(() => {});
+  return storedOutcomes;
 }
 
 export async function commitSignature(replica, base64Png) {

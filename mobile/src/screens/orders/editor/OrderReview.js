@@ -62,7 +62,8 @@ function WarehouseField({ editor: { cart, storedOrder, updateCart } }) {
 }
 
 export function OrderReview({ editor, notices, onAddProducts }) {
-  const { cart, pricing, canChooseDelivery, updateCart } = editor;
+  const { cart, records, pricing, warehouse, canGiveFoc, canChooseDelivery, updateCart } = editor;
+  const lineProps = { cart, records, pricing, warehouse, canGiveFoc, updateCart };
   const hasLines = cart.lines.length > 0;
   return (
     <DataList
@@ -71,7 +72,7 @@ export function OrderReview({ editor, notices, onAddProducts }) {
         offer ? (
           <PromotionRow editor={editor} offer={offer} />
         ) : (
-          <CartLineRow editor={editor} line={line} lineTotal={lineTotal} />
+          <CartLineRow {...lineProps} line={line} lineTotal={lineTotal} />
         )
       }
       header={

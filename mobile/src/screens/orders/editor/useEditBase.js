@@ -1,5 +1,5 @@
 import { canChangeOrder } from '@roadtill/core';
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useClient, useQueue, useRecordView, useUser } from '../../../store/index.js';
 
 function resolveEditBase({ client, view, queue, user, orderId, fixOperationId }) {
@@ -27,7 +27,8 @@ function resolveEditBase({ client, view, queue, user, orderId, fixOperationId })
  */
 export function useEditBase({ orderId, fixOperationId }) {
   const client = useClient();
-  const view = useRecordView();
+  // Deferred, so that a saved order's editor closes before it is priced against the stock that it has just taken.
+  const view = useDeferredValue(useRecordView());
   const queue = useQueue();
   const user = useUser();
   return useMemo(
