@@ -41,17 +41,26 @@ async function fillPage(state, page, cursor) {
   return fillPage(state, page, { ...cursor, ...startPass(cursor.until, state.lastCommitAt) });
 }
 
-async function readPage(state, cursor, { isFirstDownload }) {
-  const page = new PullPage();
-  const nextCursor = await fillPage(state, page, cursor);
-  let progress = 1;
-  if (isFirstDownload && nextCursor) {
-    nextCursor.sentCount += page.rowCount;
-    nextCursor.totalCount ??= await countWorkingSet(state, cursor);
-    progress = Math.min(nextCursor.sentCount / nextCursor.totalCount, MAX_PARTIAL_PROGRESS);
-  }
-  const nextPage = nextCursor && encodeCursor(nextCursor);
-  return { page, fields: { timestamp: state.lastCommitAt, nextPage, ...(isFirstDownload && { progress }) } };
+/** Reads the page at `cursor` in one snapshot. A `cursor` without `until` starts the first pass. */
+function readPage(database, user, cursor) {
+  return readSnapshot(database, async (transaction) => {
+    const state = await selectPullState(database, user, transaction);
+    const page = new PullPage();
+    const nextCursor = await fillPage(state, page, { ...startPass(cursor.since, state.lastCommitAt), ...cursor });
+    return { page, nextCursor, timestamp: state.lastCommitAt };
+  });
+}
+
+/** Like `readPage`, with `progress`. The total is an estimate, so it is counted beside the first page's snapshot. */
+async function readDownloadPage(database, user, cursor) {
+  const [result, totalCount] = await Promise.all([
+    readPage(database, user, cursor),
+    cursor.totalCount ?? selectPullState(database, user).then((state) => countWorkingSet(state, cursor)),
+  ]);
+  if (!result.nextCursor) return { ...result, progress: 1 };
+  const sentCount = cursor.sentCount + result.page.rowCount;
+  const progress = Math.min(sentCount / totalCount, MAX_PARTIAL_PROGRESS);
+  return { ...result, nextCursor: { ...result.nextCursor, sentCount, totalCount }, progress };
 }
 
 /**
@@ -69,15 +78,7 @@ export async function pullPage({ database, clock }, { user, lastCommitAt }, quer
   const isIdle = !cursor && since && since >= lastCommitAt;
   if (isIdle) return new PullPage().serialize({ timestamp: lastCommitAt, nextPage: null, serverTime });
 
-  const { page, fields } = await readSnapshot(database, async (transaction) => {
-    const state = await selectPullState(database, user, transaction);
-    const firstCursor = {
-      ...startPass(since, state.lastCommitAt),
-      startedAt: serverTime,
-      sentCount: 0,
-      totalCount: null,
-    };
-    return readPage(state, cursor ?? firstCursor, { isFirstDownload: !since });
-  });
-  return page.serialize({ ...fields, serverTime });
+  const position = cursor ?? { since, startedAt: serverTime, sentCount: 0, totalCount: null };
+  const { page, nextCursor, ...fields } = await (since ? readPage : readDownloadPage)(database, user, position);
+  return page.serialize({ ...fields, nextPage: nextCursor && encodeCursor(nextCursor), serverTime });
 }
