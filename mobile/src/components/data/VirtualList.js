@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { Activity, memo, useDeferredValue, useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { Activity, memo, useDeferredValue, useEffect, useLayoutEffect, useRef } from 'react';
+import { Platform, View } from 'react-native';
 
 // FlashList would otherwise hold the scroll position on a row, hiding rows inserted above it.
 const NO_SCROLL_ANCHOR = { disabled: true };
@@ -10,6 +10,15 @@ const NO_SCROLL_ANCHOR = { disabled: true };
 const DRAW_DISTANCE = 250;
 
 const getId = (item) => item.id;
+
+// react-native-web calls `onLayout` from a timer. FlashList throws if that handler has an index that no longer exists.
+function BrowserCell({ onLayout, ...viewProps }) {
+  const latestOnLayoutRef = useRef(onLayout);
+  useLayoutEffect(() => {
+    latestOnLayoutRef.current = onLayout;
+  });
+  return <View {...viewProps} onLayout={(event) => latestOnLayoutRef.current(event)} />;
+}
 
 /** A FlashList with the app's defaults. It scrolls to the top when `filterKey` changes. */
 export function VirtualList({ filterKey, keyExtractor = getId, ...listProps }) {
@@ -25,6 +34,7 @@ export function VirtualList({ filterKey, keyExtractor = getId, ...listProps }) {
   return (
     <FlashList
       ref={listRef}
+      CellRendererComponent={Platform.OS === 'web' ? BrowserCell : undefined}
       drawDistance={DRAW_DISTANCE}
       keyExtractor={keyExtractor}
       maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
