@@ -64,7 +64,7 @@ function NoProducts({ hasProducts, query, onAdd }) {
         icon="search"
         tone="neutral"
         title="No product matches"
-        message="Try part of the name or the SKU, or look under All."
+        message="Try part of the name or the SKU, or choose another list above."
       />
     );
   if (hasProducts)
