@@ -60,7 +60,6 @@ export default [
       'prefer-const': 'error',
       'max-lines': ['error', 350],
       'import/named': 'error',
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/no-unresolved': ['error', { ignore: ['^[^.]'] }],
       'react/jsx-key': 'error',
