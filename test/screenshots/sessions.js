@@ -1,5 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+/** Signatures and customers' histories arrive after the first download, so this waits for one more sync. */
+async function openSynced(device, user) {
+  await device.open(user);
+  await device.syncNow();
+}
+
 async function openDownloading(device, { rep: { email, password } }) {
   await device.goto();
   await device.page.route('**/sync/pull*', () => {});
@@ -39,9 +45,9 @@ async function openWithQueuedWork(device, company, { customerId }) {
 
 /** Each `(device, company, samples)` brings a new device to the point from which its shots are taken. */
 export const SESSIONS = {
-  rep: (device, { rep }) => device.open(rep),
-  manager: (device, { manager }) => device.open(manager),
-  admin: (device, { admin }) => device.open(admin),
+  rep: (device, { rep }) => openSynced(device, rep),
+  manager: (device, { manager }) => openSynced(device, manager),
+  admin: (device, { admin }) => openSynced(device, admin),
   newRep: (device, { newRep }) => device.open(newRep),
   signedOut: (device) => device.open(null),
   downloading: openDownloading,

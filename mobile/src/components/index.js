@@ -23,6 +23,7 @@ export { Table } from './data/Table.js';
 export { Timeline } from './data/Timeline.js';
 export { TitleLine } from './data/TitleLine.js';
 export { TwoLineCell } from './data/TwoLineCell.js';
+export { useTableColumns } from './data/useTableColumns.js';
 
 export { CustomerCard } from './domain/CustomerCard.js';
 export { CustomerPicker } from './domain/CustomerPicker.js';

@@ -33,7 +33,7 @@ export function Screen({
   children,
 }) {
   const styles = useStyles();
-  const { isWide } = useTheme();
+  const { isExtraWide, isWide } = useTheme();
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const isAboveTabBar = tabBarHeight !== undefined && !isWide;
@@ -51,7 +51,7 @@ export function Screen({
         style={[
           widthStyle,
           styles.footerContent,
-          isWide && width === 'full' && !leadingPane && styles.trailingFooterContent,
+          isExtraWide && width === 'full' && !leadingPane && styles.trailingFooterContent,
         ]}
       >
         {footer}

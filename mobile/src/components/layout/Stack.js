@@ -8,10 +8,10 @@ export function Stack({ gap = 12, align, flex, style, children }) {
 
 export function Row({ gap = 8, align = 'center', justify, wrap = false, flex, style, children }) {
   const layout = { gap, flex, alignItems: align, justifyContent: justify, flexWrap: wrap ? 'wrap' : 'nowrap' };
-  return <View style={[{ flexDirection: 'row' }, layout, style]}>{children}</View>;
+  return <View style={[{ flexDirection: 'row' }, layout, wrap && { maxWidth: '100%' }, style]}>{children}</View>;
 }
 
-/** Equal columns in the wide layout, one column on a phone. */
+/** Equal columns where each is at least as wide as a phone, and one column elsewhere. */
 export function Columns({ children }) {
   const styles = useStyles();
   return <View style={styles.columns}>{wrapChildren(children, styles.column)}</View>;
@@ -31,9 +31,9 @@ function wrapChildren(children, style) {
   ));
 }
 
-const useStyles = createStyles(({ isNarrow, isWide, sizes }) => ({
-  columns: isWide ? { flexDirection: 'row', gap: 24 } : { gap: sizes.gap },
-  column: { flex: isWide ? 1 : undefined, gap: sizes.gap },
+const useStyles = createStyles(({ isExtraWide, isNarrow, isWide, sizes }) => ({
+  columns: isExtraWide ? { flexDirection: 'row', gap: 24 } : { gap: sizes.gap },
+  column: { flex: isExtraWide ? 1 : undefined, gap: sizes.gap },
   fields: { flexDirection: isNarrow ? 'column' : 'row', columnGap: isWide ? 16 : 8, rowGap: sizes.gap },
   field: { flex: isNarrow ? undefined : 1 },
 }));

@@ -24,7 +24,7 @@ export function ActivityScreen() {
         }
         renderRow={(entry) => <ActivityRow entry={entry} />}
         columns={[
-          { title: 'When', width: 200, render: ({ recordedAt }) => formatDateTime(recordedAt) },
+          { title: 'When', flex: 1.3, render: ({ recordedAt }) => formatDateTime(recordedAt) },
           { title: 'Who', render: ({ userId }) => getUserName(userId) },
           {
             title: 'What',

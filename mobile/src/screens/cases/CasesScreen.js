@@ -15,7 +15,7 @@ export function CasesScreen({ navigation }) {
     { title: 'Case', width: 108, isStrong: true, render: ({ number }) => number },
     { title: 'Subject', flex: 3, render: ({ subject }) => subject },
     { title: 'Customer', flex: 2, render: ({ customerId }) => getCustomerName(customerId) },
-    { title: 'Logged by', flex: 1.5, render: ({ openedBy }) => getUserName(openedBy) },
+    { title: 'Logged by', flex: 1.8, render: ({ openedBy }) => getUserName(openedBy) },
     { title: 'Logged', width: 98, render: formatDocumentTime },
     { title: 'Status', width: 92, render: ({ status }) => <CaseStatusPill status={status} /> },
   ];

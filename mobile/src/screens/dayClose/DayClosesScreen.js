@@ -6,10 +6,10 @@ import { useFormatters, useUser } from '../../store/index.js';
 import { useTheme } from '../../theme/index.js';
 import { DayCloseStatePill, getCashTone } from './DayClosePills.js';
 
-function DifferenceText({ dayClose, variant }) {
+function DifferenceText({ dayClose, variant, align }) {
   const { formatMoney } = useFormatters();
   return (
-    <Text variant={variant} tone={getCashTone(dayClose)}>
+    <Text variant={variant} tone={getCashTone(dayClose)} align={align} numberOfLines={3}>
       {describeCashDifference(dayClose, formatMoney)}
     </Text>
   );
@@ -28,8 +28,8 @@ export function DayClosesScreen({ navigation }) {
     onPress: () => navigation.navigate('DayCloseEditor'),
   };
 
-  const renderDifference = (dayClose, variant) =>
-    getCashDifference(dayClose) !== 0 && <DifferenceText dayClose={dayClose} variant={variant} />;
+  const renderDifference = (dayClose, variant, align) =>
+    getCashDifference(dayClose) !== 0 && <DifferenceText dayClose={dayClose} variant={variant} align={align} />;
 
   const columns = [
     { title: 'Day close', flex: 1.2, isStrong: true, render: ({ number }) => number },
@@ -43,7 +43,7 @@ export function DayClosesScreen({ navigation }) {
       title: 'Difference',
       flex: 1.2,
       align: 'right',
-      render: (dayClose) => renderDifference(dayClose, 'label') || '—',
+      render: (dayClose) => renderDifference(dayClose, 'captionStrong', 'right') || '—',
     },
   ];
 

@@ -18,7 +18,7 @@ const PAPER_OPTIONS = Object.entries(PAPERS).map(([value, { label }]) => ({ valu
  */
 export function DocumentViewer({ title, document, placeholder, children }) {
   const styles = useStyles();
-  const { isWide } = useTheme();
+  const { isExtraWide } = useTheme();
   const { DocumentPreview } = useServices().components;
   const [paper, setPaper] = usePaper();
   const html = useMemo(() => document?.renderHtml(paper), [document, paper]);
@@ -40,7 +40,7 @@ export function DocumentViewer({ title, document, placeholder, children }) {
       footer={footer}
     >
       <ScrollView contentContainerStyle={styles.content}>
-        {isWide ? (
+        {isExtraWide ? (
           <View style={styles.sidePanel}>
             {children}
             {paperPills}
@@ -51,17 +51,17 @@ export function DocumentViewer({ title, document, placeholder, children }) {
         <View style={[styles.preview, document && styles.paper]}>
           {document ? <DocumentPreview html={html} title={`${title} preview`} /> : placeholder}
         </View>
-        {!isWide && document && paperPills}
+        {!isExtraWide && document && paperPills}
       </ScrollView>
     </Screen>
   );
 }
 
-const useStyles = createStyles(({ colors, isWide, radii, sizes }) => ({
+const useStyles = createStyles(({ colors, isExtraWide, radii, sizes }) => ({
   content: {
     flexGrow: 1,
-    flexDirection: isWide ? 'row-reverse' : 'column',
-    gap: isWide ? 24 : sizes.gap,
+    flexDirection: isExtraWide ? 'row-reverse' : 'column',
+    gap: isExtraWide ? 24 : sizes.gap,
     paddingHorizontal: sizes.gutter,
     paddingVertical: 12,
   },

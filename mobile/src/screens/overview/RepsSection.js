@@ -10,10 +10,11 @@ import {
   Stack,
   Table,
   Text,
+  useTableColumns,
 } from '../../components/index.js';
 import { useScreenLink } from '../../hooks/index.js';
 import { useFeature, useFormatters } from '../../store/index.js';
-import { createStyles, useTheme } from '../../theme/index.js';
+import { createStyles } from '../../theme/index.js';
 import { useRepDays } from './useRepDays.js';
 
 function describeProgress({ stopCount, visitedCount, skippedCount }) {
@@ -49,12 +50,10 @@ function RepName({ name }) {
 }
 
 export function RepsSection() {
-  const { isWide } = useTheme();
   const { formatMoney, formatQuantity } = useFormatters();
   const hasRoutes = useFeature('routes');
   const linkTo = useScreenLink();
   const repDays = useRepDays();
-  if (repDays.length === 0) return null;
 
   function openRepDay({ id: repId, progress }) {
     const openRoute = progress.stopCount > 0 && linkTo('Route', { repId });
@@ -70,11 +69,13 @@ export function RepsSection() {
     { title: 'Collected', flex: 1.2, align: 'right', render: ({ collected }) => formatMoney(collected) },
     { title: 'Sold', flex: 1.2, align: 'right', isStrong: true, render: ({ sold }) => formatMoney(sold) },
   ];
+  const tableColumns = useTableColumns(columns, repDays);
+  if (repDays.length === 0) return null;
 
   return (
     <Section title="Today by rep">
-      {isWide ? (
-        <Table columns={columns} data={repDays} onRowPress={openRepDay} />
+      {tableColumns ? (
+        <Table columns={tableColumns} data={repDays} onRowPress={openRepDay} />
       ) : (
         <ListCard>
           {repDays.map((repDay) => (

@@ -49,7 +49,7 @@ function RoutePlanner({ navigation, reps, rep }) {
   const client = useClient();
   const toast = useToast();
   const today = useToday();
-  const { isWide } = useTheme();
+  const { isExtraWide } = useTheme();
   const { formatWeekdayDate } = useFormatters();
   const getWarehouseName = useNameLookup('warehouses');
   const scrollRef = useAnimatedRef();
@@ -120,9 +120,13 @@ function RoutePlanner({ navigation, reps, rep }) {
             />
           </FieldRow>
           {repeat && <RepeatBanner repId={rep.id} date={date} repeat={repeat} />}
-          {(hasStops || isWide) && (
+          {(hasStops || isExtraWide) && (
             <Card isPadded={false}>
-              <StopsMap stops={plan.stops} height={isWide ? 440 : 220} emptyMessage="Stops with a pin appear here." />
+              <StopsMap
+                stops={plan.stops}
+                height={isExtraWide ? 440 : 220}
+                emptyMessage="Stops with a pin appear here."
+              />
             </Card>
           )}
           {hasStops && <ShortenBar plan={plan} />}

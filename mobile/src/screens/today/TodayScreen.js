@@ -16,7 +16,7 @@ const QUICK_ACTIONS = [
 
 export function TodayScreen() {
   const linkTo = useScreenLink();
-  const { isWide } = useTheme();
+  const { isExtraWide } = useTheme();
   const hasRoutes = useFeature('routes');
   const { route, stops } = useRouteStops(useUser().id, useToday());
   const actions = QUICK_ACTIONS.map(({ screen, ...action }) => ({ ...action, onPress: linkTo(screen) }));
@@ -45,11 +45,11 @@ export function TodayScreen() {
           <UnfinishedOrderBanner />
           <DayTotalsCard stops={hasRoutes ? stops : undefined} />
           <ActionTiles actions={actions.filter(({ onPress }) => onPress)} />
-          {isWide && remainingWork}
+          {isExtraWide && remainingWork}
         </>
         {hasRoutes && <TodayRouteSection route={route} stops={stops} />}
       </Columns>
-      {!isWide && remainingWork}
+      {!isExtraWide && remainingWork}
     </Screen>
   );
 }
