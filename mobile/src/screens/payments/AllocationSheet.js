@@ -1,4 +1,5 @@
 import { negateDecimal, subtractDecimals, sumDecimals } from '@roadtill/core';
+import { dequal } from 'dequal';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -45,13 +46,15 @@ export function AllocationSheet({ amount, plan, onApply, onClose }) {
   const { formatAmount, formatMoney, formatShortDate } = useFormatters();
   const blankAmounts = Object.fromEntries(plan.invoices.map(({ id }) => [id, null]));
   const plannedAmounts = Object.fromEntries(plan.allocations.map((item) => [item.invoiceId, item.amount]));
+  const defaultValues = { ...blankAmounts, ...plannedAmounts };
   const form = useAppForm({
     schema: buildSchema(plan.invoices, formatMoney),
-    defaultValues: { ...blankAmounts, ...plannedAmounts },
+    defaultValues,
     onSubmit(amountsById) {
       const total = sumAmounts(amountsById);
       if (amount > 0 && total > amount) throw new Error(`These add up to more than the ${formatMoney(amount)} paid.`);
-      onApply(amountsById, total);
+      // An unchanged split stays automatic, so that it follows an amount typed later.
+      if (!dequal(amountsById, defaultValues)) onApply(amountsById, total);
       onClose();
     },
   });

@@ -116,7 +116,7 @@ export function PaymentEditor({ defaultValues, invoiceId, fixOperation, draftKey
               plan={plan}
               title={`Settles, ${manualAmounts ? 'as chosen' : ORDER_LABELS_BY_PRESET[preset?.value ?? 'all']}`}
               onChange={allocationSheet.open}
-              onReset={() => setFields({ manualAmounts: null })}
+              onReset={manualAmounts ? () => setFields({ manualAmounts: null }) : undefined}
             />
           )}
         </>

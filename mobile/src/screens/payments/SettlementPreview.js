@@ -10,12 +10,13 @@ function describeOutcome({ residual, state }, amount, formatMoney) {
   return { state: 'partial', subtitle: `${formatMoney(subtractDecimals(residual, amount))} will remain` };
 }
 
-/** Shows what `plan`, from planPayment, does to each open invoice. */
+/** Shows what `plan`, from planPayment, does to each open invoice. Pass `onReset` for a split made by hand. */
 export function SettlementPreview({ plan, title, onChange, onReset }) {
   const { formatMoney } = useFormatters();
   const { invoices, allocations, remainder } = plan;
   const amountsById = new Map(allocations.map(({ invoiceId, amount }) => [invoiceId, amount]));
   const settledInvoices = invoices.filter(({ id }) => amountsById.has(id));
+  const resetAction = onReset && { title: 'Reset', onPress: onReset };
 
   function renderRow(invoice) {
     const amount = amountsById.get(invoice.id) ?? 0;
@@ -34,12 +35,14 @@ export function SettlementPreview({ plan, title, onChange, onReset }) {
 
   return (
     <>
-      {remainder > 0 && <Banner icon="wallet" message={`${formatMoney(remainder)} stays on account as credit.`} />}
+      {remainder > 0 && (
+        <Banner icon="wallet" message={`${formatMoney(remainder)} stays on account as credit.`} action={resetAction} />
+      )}
       {remainder < 0 && (
         <Banner
           tone="danger"
           message={`The invoices below take ${formatMoney(negateDecimal(remainder))} more than the payment.`}
-          action={{ title: 'Reset', onPress: onReset }}
+          action={resetAction}
         />
       )}
       <ExpandableSection
