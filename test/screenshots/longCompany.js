@@ -9,7 +9,7 @@ const LONG_NOTE =
 async function addStaff(company) {
   await company.updateSettings({ name: 'Consolidated Northern Provinces Wholesale Distribution Ltd', taxRate: 0.175 });
   company.van = await company.addWarehouse({ name: 'Refrigerated long-wheelbase van, northern district' });
-  await company.addWarehouse({ name: 'Central bonded warehouse and cold store', type: 'main' });
+  company.depot = await company.addWarehouse({ name: 'Central bonded warehouse and cold store', type: 'main' });
   company.cashJournal = await company.addJournal({ name: 'Northern district refrigerated van cash box' });
   company.bankJournal = await company.addJournal({ name: 'First Agricultural Cooperative Bank account', kind: 'bank' });
   company.manager = await company.addUser({ displayName: 'Wilhelmina Featherstonehaugh-Okonkwo', role: 'manager' });
@@ -24,6 +24,10 @@ async function addCatalogue(company) {
     uom: 'half-pallet',
     price: 12_345.67,
     stock: 250_000,
+  });
+  await company.addRecord('stockDocuments', 'stock.receive', {
+    warehouseId: company.depot.id,
+    lines: [{ productId: product.id, qty: 987_654 }],
   });
   await company.addRecord('listedGroups', 'listedGroup.save', {
     name: 'Hotel, restaurant and catering essentials',

@@ -9,6 +9,7 @@ import { SkeletonList } from '../feedback/Skeleton.js';
 import { Divider } from '../layout/Card.js';
 import { StackedRowsContext } from './ListRow.js';
 import { TableHead, TableRow } from './Table.js';
+import { useTableColumns } from './useTableColumns.js';
 import { ScreenVirtualList } from './VirtualList.js';
 
 /**
@@ -38,7 +39,7 @@ export function DataList({
 }) {
   const styles = useStyles();
   const { colors, isWide } = useTheme();
-  const tableColumns = isWide ? columns?.filter(Boolean) : undefined;
+  const tableColumns = useTableColumns(columns, data);
   const hasRows = data.length > 0;
 
   function renderItem({ item, index }) {
