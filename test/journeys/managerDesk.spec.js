@@ -59,6 +59,21 @@ test('a Manager reads sales by customer and exports them', async ({ company, ope
   ]);
 });
 
+test('a report that got shorter while covered opens again', async ({ company, openDevice }) => {
+  await company.addSale({
+    customer: await company.addCustomer(),
+    lines: [{ product: await company.addProduct(), qty: 1 }],
+  });
+  const { page } = await openDevice(company.manager, { width: DESKTOP_WIDTH });
+  await page.getByRole('link', { name: 'Reports' }).click();
+  await expect(page.getByText(/^Invoices less credit notes/)).toBeVisible();
+
+  await page.getByRole('link', { name: 'Overview' }).click();
+  await page.getByRole('button', { name: 'Given free $0.00' }).click();
+
+  await expect(page.getByText('Nothing was given free in this period')).toBeVisible();
+});
+
 test('a list pages and searches through history that the device does not hold', async ({
   openDevice,
   server,
