@@ -23,13 +23,13 @@ const DISCARD_QUESTION = {
   isDestructive: true,
 };
 
-/** Picks products, then reviews the order. The wide layout shows both side by side. */
+/** Picks products, then reviews the order. An extra-wide window shows both side by side. */
 export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
   const { cart, isDirty, isRestored, resetCart, removeStoredCart } = storedCart;
   const navigation = useNavigation();
   const toast = useToast();
   const { confirm } = useDialogs();
-  const { isWide } = useTheme();
+  const { isExtraWide } = useTheme();
   const { formatMoney } = useFormatters();
 
   const editBase = useEditBase({ orderId, fixOperationId: fixOperation?.id });
@@ -48,7 +48,7 @@ export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
 
   const [firstStep] = useState(cart.lines.length > 0 ? 'review' : 'products');
   const [step, setStep] = useState(firstStep);
-  const hasEarlierStep = !isWide && step !== firstStep;
+  const hasEarlierStep = !isExtraWide && step !== firstStep;
   const hasUnsavedLines = isDirty && cart.lines.length > 0;
   const isSavedRef = useRef(false);
 
@@ -107,7 +107,7 @@ export function CartEditor({ storedCart, orderId, fixOperation, notice }) {
     />
   );
 
-  if (isWide) {
+  if (isExtraWide) {
     return (
       <Screen title={title} scroll={false} leadingPane={<ProductList editor={editor} />} footer={reviewFooter}>
         <OrderReview editor={editor} notices={notices} />
