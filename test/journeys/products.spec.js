@@ -12,7 +12,7 @@ test('a listed group reaches an offline rep in its order, with van stock', async
   await page.getByRole('checkbox', { name: 'Apple juice' }).click();
   await page.getByRole('checkbox', { name: 'Still water' }).click();
   await expectAccessible(page);
-  await getButton(page, 'Done').click();
+  await getButton(page, /^Done/).click();
   await getButton(page, 'Move Still water up').click();
   await getButton(page, 'Save group').click();
   await expect.poll(() => company.listRecords('listedGroups')).toHaveLength(1);
