@@ -39,7 +39,7 @@ export function OrdersScreen({ navigation }) {
     { title: 'Time', render: formatDocumentTime },
     {
       title: 'State',
-      flex: 2,
+      flex: 2.3,
       render: (order) => (
         <OrderPills order={order}>
           <OrderStatusPill order={order} />
