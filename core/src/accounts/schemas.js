@@ -12,7 +12,7 @@ export const PASSWORD_CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 
 const PASSWORD_TOO_LONG = `A password can have at most ${PASSWORD_MAX_LENGTH} characters.`;
 
-export const emailSchema = createTextSchema('E-mail', { min: 1, max: 254 })
+const emailSchema = createTextSchema('E-mail', { min: 1, max: 254 })
   .overwrite(toLookupKey)
   .regex(z.regexes.html5Email, 'Enter an e-mail address, such as name@example.com.');
 

@@ -50,7 +50,7 @@ export function createOptionalTextSchema(label, options) {
     .optional();
 }
 
-export function createDecimalSchema(label, { decimals, allowZero = false }) {
+function createDecimalSchema(label, { decimals, allowZero = false }) {
   const numberSchema = z.number({
     error: ({ input }) =>
       input === null || input === undefined ? `${label} is required.` : `${label} must be a number.`,

@@ -4,9 +4,9 @@ import { updateUserOperation } from './users.js';
 import { saveWarehouseOperation } from './warehouses.js';
 
 export { journalFieldsSchema } from './journals.js';
-export { ADMIN_ROLES, FEATURES, hasFeature, isAdmin, isManager, MANAGER_ROLES, ROLES } from './permissions.js';
+export { FEATURES, hasFeature, isAdmin, isManager, ROLES } from './permissions.js';
 export { buildCompany, companySettingsSchema, OTP_ACTIONS } from './settings.js';
-export { ACTIVE_USERS_BY_ROLE, assertAssignmentsExist, buildUser, userFieldsSchema } from './users.js';
+export { assertAssignmentsExist, buildUser, userFieldsSchema } from './users.js';
 export { warehouseFieldsSchema } from './warehouses.js';
 
 export const companyOperations = [

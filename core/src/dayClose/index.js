@@ -12,6 +12,4 @@ export {
 } from './issuedNumbers.js';
 export { summarizeOpenPeriod } from './openPeriod.js';
 export { dayCloseFieldsSchema } from './submitDayClose.js';
-export { prefetchDayCloses } from './trackOperation.js';
-
 export const dayCloseOperations = [submitDayCloseOperation, writeOffNumberOperation, acceptDayCloseOperation];

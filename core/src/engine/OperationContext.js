@@ -6,7 +6,7 @@ import { COLLECTIONS } from './collections.js';
 const formattersByCompany = new WeakMap();
 
 /** Clamps the device's time between `seenAt` and `timestamp`, so a wrong clock cannot move a document far. */
-export function getOccurredAt({ createdAt, seenAt }, timestamp) {
+function getOccurredAt({ createdAt, seenAt }, timestamp) {
   const earliest = seenAt && seenAt > createdAt ? seenAt : createdAt;
   return earliest < timestamp ? earliest : timestamp;
 }

@@ -14,9 +14,6 @@ const SERIES_PREFIXES = {
   case: 'CASE-',
 };
 
-/** The ids of the `counters` collection. */
-export const NUMBER_SERIES = ['invoice', ...Object.keys(SERIES_PREFIXES)];
-
 /** Returns the next number of `series` on the server, and `tmpNumber` on a device. */
 export function assignNumber(context, series, tmpNumber) {
   if (!context.isServer) return tmpNumber ?? 'TMP';

@@ -5,7 +5,7 @@ import { invoiceOrderOperation } from './invoiceOrder.js';
 
 export { getCreditExcess, getOtherUninvoicedTotal } from './creditRules.js';
 export { canChangeOrder, ORDERS_BY_CUSTOMER } from './orderRecord.js';
-export { computeLineValue, computeTotals } from './totals.js';
+export { computeTotals } from './totals.js';
 
 export const orderOperations = [
   draftOrderOperation,

@@ -3,7 +3,7 @@ import { savePromotionOperation } from './promotions.js';
 import { saveProductOperation } from './saveProduct.js';
 
 export { listedGroupFieldsSchema } from './listedGroups.js';
-export { getEarnedFreeQuantity, isPromotionRunning, promotionSchema } from './promotions.js';
+export { isPromotionRunning, promotionSchema } from './promotions.js';
 export { productFieldsSchema, PRODUCTS_BY_SKU_KEY } from './saveProduct.js';
 
 export const productOperations = [

@@ -17,7 +17,6 @@ export {
   listPlannedCustomerIds,
   MAX_PLANNING_DAYS,
   MAX_ROUTE_STOPS,
-  ROUTES_BY_DATE,
 } from './routeRecord.js';
 export { getRouteLengthMeters, shortenRoute } from './shortening/shortenRoute.js';
 export { summarizeVisit, VISITS_BY_ROUTE } from './summarizeVisit.js';

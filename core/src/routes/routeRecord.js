@@ -1,14 +1,11 @@
 import { RuleError } from '../common/RuleError.js';
 import { hasFeature } from '../company/permissions.js';
-import { defineIndex } from '../engine/indexes.js';
 import { notifyUser } from '../notifications/notify.js';
 
 export const MAX_ROUTE_STOPS = 200;
 export const MAX_PLANNING_DAYS = 366;
 /** A device holds the routes and visits of this many past days. Older ones are read from the server. */
 export const DEVICE_ROUTE_DAYS = 12;
-
-export const ROUTES_BY_DATE = defineIndex({ collection: 'routes', fields: ['date'] });
 
 /**
  * A rep has one route a day, which an offline check-in and a Manager's plan may both create. So its id is derived:

@@ -3,7 +3,7 @@ import { countDaysBetween } from '../common/dates.js';
 import { dateSchema } from '../common/schemas.js';
 
 /** Counts both ends of the range. */
-export const MAX_STATEMENT_DAYS = 366;
+const MAX_STATEMENT_DAYS = 366;
 
 export const statementRangeSchema = z
   .object({ from: dateSchema, to: dateSchema })

@@ -29,7 +29,6 @@ export { CustomerCard } from './domain/CustomerCard.js';
 export { CustomerPicker } from './domain/CustomerPicker.js';
 export { MissingRecordScreen } from './domain/MissingRecordScreen.js';
 export { ProductField, ProductPicker } from './domain/ProductPicker.js';
-export { RecordPicker } from './domain/RecordPicker.js';
 export { CaseStatusPill, FlagPills, InvoiceStatusPill, OrderStatusPill, SyncStatePill } from './domain/statusPills.js';
 export { useCustomerOptions } from './domain/useCustomerOptions.js';
 
@@ -39,10 +38,10 @@ export { ErrorBoundary } from './feedback/ErrorBoundary.js';
 export { ErrorState } from './feedback/ErrorState.js';
 export { getErrorMessage, isNetworkError } from './feedback/getErrorMessage.js';
 export { ProgressBar } from './feedback/ProgressBar.js';
-export { Skeleton, SkeletonList } from './feedback/Skeleton.js';
+export { SkeletonList } from './feedback/Skeleton.js';
 
 export * from './forms/boundFields.js';
-export { Form, FormError, useFormField, useParentForm } from './forms/Form.js';
+export { Form, FormError, useFormField } from './forms/Form.js';
 export { FormScreen } from './forms/FormScreen.js';
 export { useAppForm } from './forms/useAppForm.js';
 
@@ -57,7 +56,7 @@ export { FilterPills } from './inputs/FilterPills.js';
 export { MoneyField, NumberField } from './inputs/NumberField.js';
 export { PickerField } from './inputs/PickerField.js';
 export { SearchField } from './inputs/SearchField.js';
-export { PressableField, SelectField } from './inputs/SelectField.js';
+export { SelectField } from './inputs/SelectField.js';
 export { Stepper } from './inputs/Stepper.js';
 export { TextField } from './inputs/TextField.js';
 export { SwitchRow, Toggle } from './inputs/Toggle.js';

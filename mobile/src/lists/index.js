@@ -1,6 +1,5 @@
 export { DocumentListScreen } from './DocumentListScreen.js';
 export { ExportButton } from './ExportButton.js';
-export { RepFilter } from './RecordFilter.js';
 export { throttleRefetch } from './throttleRefetch.js';
 export { useDateRangeParams } from './useDateRangeParams.js';
 export { useDocumentList } from './useDocumentList.js';

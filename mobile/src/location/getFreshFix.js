@@ -1,6 +1,6 @@
 /** Leaves time to show the result within the 15 seconds that a rep may be kept waiting. */
-export const FIX_TIMEOUT_MS = 14_000;
-export const MAX_FIX_AGE_MS = 30_000;
+const FIX_TIMEOUT_MS = 14_000;
+const MAX_FIX_AGE_MS = 30_000;
 const STALE_RETRY_DELAY_MS = 1000;
 
 /**

@@ -2,7 +2,7 @@ import { Skeleton as BaseSkeleton } from '@rneui/themed';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '../layout/Card.js';
 
-export function Skeleton({ width = '100%', height = 14, radius = 7 }) {
+function Skeleton({ width = '100%', height = 14, radius = 7 }) {
   return <BaseSkeleton aria-hidden width={width} height={height} style={{ borderRadius: radius }} />;
 }
 

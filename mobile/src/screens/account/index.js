@@ -11,11 +11,8 @@ export { Assignments } from './Assignments.js';
 export { describeRole } from './describeRole.js';
 export { OfflineNotice } from './OfflineNotice.js';
 export { SignatureImage } from './SignatureImage.js';
-export { SignaturePad } from './SignaturePad.js';
 export { SignatureSheet } from './SignatureSheet.js';
 export { UserCard } from './UserCard.js';
-export { useSignaturePad } from './useSignaturePad.js';
-
 const gates = ['signedOut'];
 
 export const accountScreens = [

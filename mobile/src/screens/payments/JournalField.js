@@ -2,7 +2,7 @@ import { Banner, bindField, PickerField } from '../../components/index.js';
 import { useOwnJournals } from './useOwnJournals.js';
 
 /** Picks one of the user's own journals. `value` is its id. */
-export function JournalField({ value, ...fieldProps }) {
+function JournalField({ value, ...fieldProps }) {
   const { journals } = useOwnJournals();
   if (journals.length === 0) {
     return (

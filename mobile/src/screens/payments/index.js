@@ -4,7 +4,7 @@ import { PaymentEditorScreen } from './PaymentEditorScreen.js';
 import { PaymentScreen } from './PaymentScreen.js';
 import { PaymentsScreen } from './PaymentsScreen.js';
 
-export { FormJournalField, JournalField } from './JournalField.js';
+export { FormJournalField } from './JournalField.js';
 export { useOwnJournals } from './useOwnJournals.js';
 
 const isAllowed = ({ user, company }) => hasFeature(company, user, 'payments');

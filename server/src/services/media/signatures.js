@@ -5,7 +5,7 @@ import { logActivity } from '../activity/logActivity.js';
 import { writeCompanyRecords } from '../records/writeCompanyRecords.js';
 import { assertPng } from './assertPng.js';
 
-export const SIGNATURES_PATH = '/media/signatures';
+const SIGNATURES_PATH = '/media/signatures';
 
 /** Stores the PNG `image` as the current signature of `user` and returns its URL. Repeating an `id` changes nothing. */
 export async function saveSignature(dependencies, user, { id = randomUUID(), image }) {

@@ -6,7 +6,7 @@ export const MOVEMENT_LINES_SQL = `
   ) line`;
 
 // Searching the text is several times faster than parsing the lines of every movement.
-export const HAS_PRODUCT_SQL = 'strpos(lines::text, $productId::uuid::text) > 0';
+const HAS_PRODUCT_SQL = 'strpos(lines::text, $productId::uuid::text) > 0';
 
 /** Returns the SQL condition for the filters that are set in `query`. Each must be bound under its own name. */
 export function buildMovementFilterSql({ warehouseId, productId, from, to }) {
