@@ -23,7 +23,7 @@ async function searchOption(page, fieldLabel, query) {
   await page.getByRole('radio', { name: query }).click();
 }
 
-test('acceptance check 1: an invited rep in a fresh company can pay only into the assigned journal', async ({
+test('an invited rep in a fresh company can pay only into the assigned journal', async ({
   emptyCompany,
   openDevice,
 }) => {
@@ -64,7 +64,7 @@ test('acceptance check 1: an invited rep in a fresh company can pay only into th
   await expect(phone.getByRole('combobox', { name: 'Paid into' }).getByRole('option')).toHaveText(['Van 1 cash']);
 });
 
-test('acceptance check 9: turning returns off for reps hides Return after a sync', async ({ company, openDevice }) => {
+test('turning returns off for reps hides Return after a sync', async ({ company, openDevice }) => {
   const phone = (await openDevice(company.rep)).page;
   await expect(getButton(phone, 'Return')).toBeVisible();
 

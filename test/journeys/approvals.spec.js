@@ -56,10 +56,7 @@ test('a request reaches the Manager live, who denies it and then issues a code f
   await expect(desk.getByText('Approved', { exact: true })).toBeVisible();
 });
 
-test('acceptance check 10: three wrong codes deny the request, and a new one is needed', async ({
-  company,
-  openDevice,
-}) => {
+test('three wrong codes deny the request, and a new one is needed', async ({ company, openDevice }) => {
   const { page, sheet, getOrderState } = await openConfirmedOrder(company, openDevice);
   await startCancellation(page);
   await askForCode(page);

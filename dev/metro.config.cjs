@@ -1,0 +1,1 @@
+module.exports = require('@roadtill/mobile/createMetroConfig.cjs')(__dirname);
