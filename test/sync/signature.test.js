@@ -56,6 +56,15 @@ describe('a signature', () => {
     assert.equal(await fixture.client.loadSignatureImage(signatureUrl), DATA_URI);
   });
 
+  it('of the user is available offline when the signal is lost before the history arrives', async (context) => {
+    const fixture = await SyncFixture.start(context, ({ company, server }) => {
+      company.saveSignature(company.repId, randomUUID(), IMAGE);
+      server.setPathBehavior('/sync/history', BEHAVIORS.offline);
+    });
+    fixture.goOffline();
+    assert.equal(await fixture.client.loadSignatureImage(getSignatureUrl(fixture)), DATA_URI);
+  });
+
   it('is refused above 1 MB', async (context) => {
     const fixture = await SyncFixture.start(context);
     const oversizedImage = Buffer.alloc(1024 * 1024 + 1).toString('base64');

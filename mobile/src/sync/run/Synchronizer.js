@@ -41,6 +41,8 @@ export class Synchronizer {
     if (!replica.cache.isUsable) return true;
     if (replica.cache.manifest.prunedAt < subtractDays(serverTime, 1)) await this.prune();
     else if (isCompactionDue(replica)) await compactQueue(replica, serverTime);
+    // The user's own signature is on every invoice that they make, so it does not wait for the history.
+    await this.signatures.downloadMissing();
     await this.downloadHistory();
     const areSignaturesMissing = await this.signatures.downloadMissing();
     return areSignaturesMissing || this.history.selectCustomerIds(serverTime).length > 0;
