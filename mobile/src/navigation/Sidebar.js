@@ -6,10 +6,10 @@ import { useCompany, useUser } from '../store/index.js';
 import { createStyles, useTheme } from '../theme/index.js';
 import { TABS_ROUTE } from './linking.js';
 import { describeEntry } from './menu.js';
-import { countRowGroups, TILE_HEIGHT, TILES_PER_ROW } from './sidebarLayout.js';
+import { countRowGroups, getTileWidth, TILE_HEIGHT } from './sidebarLayout.js';
 import { useMenu, useMenuCounts } from './useMenu.js';
 
-function SidebarLink({ entry, count, isCurrent, isTile, onPress }) {
+function SidebarLink({ entry, count, isCurrent, isTile, tileWidth, onPress }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const color = isCurrent ? colors.onPrimary : colors.sidebarText;
@@ -20,7 +20,7 @@ function SidebarLink({ entry, count, isCurrent, isTile, onPress }) {
       aria-label={describeEntry(entry, count)}
       aria-current={isCurrent ? 'page' : undefined}
       onPress={onPress}
-      style={[styles.link, isTile ? styles.tile : styles.row, isCurrent && styles.currentLink]}
+      style={[styles.link, isTile ? [styles.tile, { width: tileWidth }] : styles.row, isCurrent && styles.currentLink]}
     >
       <Icon name={entry.icon} size={20} color={color} />
       <Text variant={isTile ? 'badge' : rowVariant} numberOfLines={1} style={[!isTile && styles.fill, { color }]}>
@@ -77,6 +77,7 @@ export function Sidebar({ navigation, openNames }) {
                 count={counts[entry.name]}
                 isCurrent={entry.name === currentName}
                 isTile={index >= rowGroupCount}
+                tileWidth={getTileWidth(entries)}
                 onPress={() => openEntry(entry)}
               />
             ))}
@@ -116,8 +117,8 @@ const useStyles = createStyles(({ colors, sizes }) => ({
   laterGroup: { marginTop: 4, paddingTop: 4, borderTopWidth: 1, borderColor: colors.sidebarHighlight },
   link: { alignItems: 'center', borderRadius: 10, outlineOffset: -2 },
   row: { minHeight: sizes.target, flexDirection: 'row', gap: 12, paddingHorizontal: 12 },
-  tiles: { flexDirection: 'row', flexWrap: 'wrap' },
-  tile: { width: `${Math.floor(100 / TILES_PER_ROW)}%`, minHeight: TILE_HEIGHT, justifyContent: 'center', gap: 2 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  tile: { minHeight: TILE_HEIGHT, justifyContent: 'center', gap: 2 },
   tileBadge: { position: 'absolute', top: 0, right: 2 },
   currentLink: { backgroundColor: colors.primary },
   profile: {
