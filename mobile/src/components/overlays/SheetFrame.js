@@ -7,6 +7,7 @@ import { createStyles, useTheme } from '../../theme/index.js';
 import { Text } from '../base/Text.js';
 import { IconButton } from '../buttons/IconButton.js';
 import { InputScope } from '../inputs/InputScope.js';
+import { SheetErrorScope } from './SheetErrorScope.js';
 
 const MODAL_DISMISSAL_MS = 60;
 const ORIENTATIONS = ['portrait', 'landscape'];
@@ -88,20 +89,22 @@ export function SheetFrame({
               <IconButton icon="close" label="Close" tone="secondary" onPress={onClose} />
             </View>
             <IsSheetShownContext value={isShown}>
-              <InputScope>
-                {scroll ? (
-                  <ScrollView
-                    keyboardShouldPersistTaps="handled"
-                    alwaysBounceVertical={false}
-                    contentContainerStyle={isPadded && styles.content}
-                  >
-                    {children}
-                  </ScrollView>
-                ) : (
-                  <View style={styles.fill}>{children}</View>
-                )}
-                {footer ? <View style={styles.footer}>{footer}</View> : null}
-              </InputScope>
+              <SheetErrorScope>
+                <InputScope>
+                  {scroll ? (
+                    <ScrollView
+                      keyboardShouldPersistTaps="handled"
+                      alwaysBounceVertical={false}
+                      contentContainerStyle={isPadded && styles.content}
+                    >
+                      {children}
+                    </ScrollView>
+                  ) : (
+                    <View style={styles.fill}>{children}</View>
+                  )}
+                  {footer ? <View style={styles.footer}>{footer}</View> : null}
+                </InputScope>
+              </SheetErrorScope>
             </IsSheetShownContext>
           </Animated.View>
           {/* After the panel in the tree, so that keyboard focus starts inside the panel. */}
