@@ -1,6 +1,6 @@
 import { RuleError } from '../common/RuleError.js';
 import { trackFailedOperation } from '../dayClose/trackOperation.js';
-import { clearFailure, reportFailure, reportFlags } from '../review/reporting.js';
+import { clearFailure, isSuperseded, reportFailure, reportFlags } from '../review/reporting.js';
 import { applyOperation } from './applyOperation.js';
 import { COLLECTIONS } from './collections.js';
 import { DependencyTracker } from './DependencyTracker.js';
@@ -56,6 +56,10 @@ export class PushProcessor {
     let outcome;
     try {
       this.assertDependenciesMet(operation, records);
+      // A delayed or repeated request can carry a failed edit that would now apply, and undo a newer one.
+      if (isReviewed && !definition.isImmutable && isSuperseded(operation, document, environment)) {
+        throw new RuleError('superseded', 'A newer version of this has already been posted.');
+      }
       outcome = applyOperation(operation, environment);
     } catch (cause) {
       const error = this.toRuleError(cause, operation);

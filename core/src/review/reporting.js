@@ -13,6 +13,20 @@ function findOwnFailures(records, documentId, actorId) {
   return records.find(FAILURES_BY_DOCUMENT, documentId).filter((item) => item.userId === actorId);
 }
 
+/** Tells whether `operation` failed before and a newer one of its type has since taken its position in `item`. */
+function isOutdatedAttempt({ operationIds, operations }, { id }) {
+  return operationIds.includes(id) && !operations.some((stored) => stored.id === id);
+}
+
+/** Tells whether `operation` failed before and a newer version of its document has since been applied. */
+export function isSuperseded(operation, document, { records, actorId }) {
+  const isNewerApplied = ({ state, operations }) =>
+    state === 'posted' || !operations.some(({ type }) => type === operation.type);
+  return findOwnFailures(records, document.id, actorId).some(
+    (item) => isOutdatedAttempt(item, operation) && isNewerApplied(item),
+  );
+}
+
 export function reportFlags(context, { document, outcome }) {
   const record = context.records.get(document.collection, document.id);
   const causes = outcome.flags.map((flag) => FLAG_LABELS[flag]).join(', ');
@@ -57,6 +71,7 @@ export function reportFailure(context, { definition, document, error }) {
   const description = describeFailure(context, definition, error);
   const openItem = failures.find((item) => item.state === 'open');
   if (openItem) {
+    if (isOutdatedAttempt(openItem, operation)) return;
     const isFollowUp = error.code === 'dependency_failed' && openItem.operations[0].type !== type;
     context.save('reviewItems', {
       ...openItem,
@@ -80,7 +95,7 @@ export function reportFailure(context, { definition, document, error }) {
 /** Removes the failure that the applied `operation` supersedes, and closes the item when none is left. */
 export function clearFailure(operation, document, { records, actorId, timestamp }) {
   const item = findOwnFailures(records, document.id, actorId).find(({ state }) => state === 'open');
-  if (!item) return;
+  if (!item || isOutdatedAttempt(item, operation)) return;
   const operations = item.operations.filter(({ type }) => type !== operation.type);
   const resolution = operations.length === 0 && { state: 'corrected', resolvedBy: actorId, resolvedAt: timestamp };
   records.put('reviewItems', { ...item, operations, ...resolution, updatedAt: timestamp });

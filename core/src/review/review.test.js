@@ -77,3 +77,34 @@ test('returning more than was sold cannot be posted anyway', () => {
   const result = company.submit(company.managerId, 'review.post', { id: company.records.list('reviewItems')[0].id });
   assert.equal(result.error.code, 'return_exceeds_sale');
 });
+
+/** A held order of 1 unit fails, and so does its later delivery with 3. */
+function setUpTwoFailedVersions() {
+  const company = new TestCompany();
+  const order = company.buildOrderWithTotal(10);
+  const olderConfirm = company.buildOperation('order.confirm', order);
+  const delivery = company.buildSale({ ...order, lines: [{ ...order.lines[0], qty: 3 }] });
+  const assignWarehouses = (warehouseIds) =>
+    company.submit(company.adminId, 'user.update', { id: company.repId, warehouseIds });
+  assignWarehouses([]);
+  company.push(company.repId, [olderConfirm, ...delivery]);
+  return { company, olderConfirm, delivery, assignWarehouses };
+}
+
+for (const isAssigned of [false, true]) {
+  test(`an older confirm that ${isAssigned ? 'applies' : 'fails'} late does not change what is posted anyway`, () => {
+    const { company, olderConfirm, assignWarehouses } = setUpTwoFailedVersions();
+    assignWarehouses(isAssigned ? [company.warehouseId] : []);
+    company.push(company.repId, [olderConfirm]);
+    company.submit(company.managerId, 'review.post', { id: company.records.list('reviewItems')[0].id });
+    assert.equal(company.records.list('invoices')[0].total, 30);
+  });
+}
+
+test('a failed confirm that is sent again does not undo a newer one', () => {
+  const { company, olderConfirm, delivery, assignWarehouses } = setUpTwoFailedVersions();
+  assignWarehouses([company.warehouseId]);
+  company.push(company.repId, [delivery[0]]);
+  assert.equal(company.push(company.repId, [olderConfirm])[0].error?.code, 'superseded');
+  assert.equal(company.records.list('orders')[0].total, 30);
+});
